@@ -1,0 +1,45 @@
+import { openSqliteRepository } from '../database/sqliteRepository';
+import type { DatabaseService } from '../services/AppServices';
+import { withTimeout } from '../services/withTimeout';
+import {
+  archiveDatabaseFiles,
+  DATABASE_OPTIONS,
+  deleteArchivedDatabases,
+} from './databaseFiles';
+import {
+  openSqliteConnection,
+  type NativeSqlConnection,
+} from './sqliteConnection';
+
+/** Shorter than the store's open timeout, which includes closing the previous connection. */
+const CLOSE_TIMEOUT_MS = 3000;
+
+export function createDatabaseService(): DatabaseService {
+  let latestConnection: NativeSqlConnection | null = null;
+
+  /** Closing rejects after a failed open, and may never answer after a hung one. Neither is fatal. */
+  async function closeLatestConnection(): Promise<void> {
+    if (latestConnection !== null) {
+      await withTimeout(latestConnection.close(), CLOSE_TIMEOUT_MS).catch(
+        () => undefined,
+      );
+    }
+  }
+
+  return {
+    async openRepository() {
+      await closeLatestConnection();
+      const connection = openSqliteConnection(DATABASE_OPTIONS);
+      latestConnection = connection;
+      await connection.opened;
+      return openSqliteRepository(connection);
+    },
+
+    async archiveDatabase() {
+      await closeLatestConnection();
+      await archiveDatabaseFiles();
+    },
+
+    deleteArchivedDatabases,
+  };
+}

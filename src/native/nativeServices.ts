@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Appearance, PixelRatio, Platform } from 'react-native';
+import type { AppServices } from '../services/AppServices';
+import { AndroidDatePicker } from './AndroidDatePicker';
+import { createUuid } from './createUuid';
+import { createDatabaseService } from './databaseService';
+import { getDeviceLocale } from './deviceLocale';
+import {
+  deleteExport,
+  listExports,
+  shareExport,
+  writeExport,
+} from './exportFiles';
+import { IosDatePicker } from './IosDatePicker';
+import { pickTextFile } from './pickTextFile';
+
+export function createNativeServices(): AppServices {
+  return {
+    database: createDatabaseService(),
+    settingsStorage: AsyncStorage,
+    files: {
+      writeExport,
+      shareExport,
+      deleteExport,
+      listExports,
+      pickTextFile,
+    },
+    DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
+    locale: getDeviceLocale(),
+    applyAppearance: appearance =>
+      Appearance.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance,
+      ),
+    getFontScale: () => PixelRatio.getFontScale(),
+    getCurrentTime: () => new Date(),
+    createId: createUuid,
+  };
+}
