@@ -1,0 +1,41 @@
+import type { ProfilePoint } from './entities';
+import type { Figure, Formatter } from './formatter';
+import type { ProfileStats } from './profile';
+
+/** The distance of the point at `index`, with a third decimal if two would match a neighbour's. */
+export function formatPointDistance(
+  points: readonly ProfilePoint[],
+  index: number,
+  formatter: Formatter,
+): Figure {
+  const { distanceM } = points[index];
+  const figure = formatter.formatLength(distanceM);
+  const hasCollision = [points[index - 1], points[index + 1]].some(
+    neighbour =>
+      neighbour !== undefined &&
+      formatter.formatLength(neighbour.distanceM).value === figure.value,
+  );
+  return hasCollision
+    ? formatter.formatLength(
+        distanceM,
+        formatter.distanceUnit.inputDecimalCount,
+      )
+    : figure;
+}
+
+/** What a screen reader says for a profile chart. */
+export function describeProfile(
+  points: readonly ProfilePoint[],
+  stats: ProfileStats,
+  { formatLength, formatHeight }: Formatter,
+): string {
+  if (!stats.hasProfile) {
+    return 'No profile yet';
+  }
+  return [
+    formatLength(stats.lengthM).spoken,
+    `ascent ${formatHeight(stats.ascentM).spoken}`,
+    `descent ${formatHeight(stats.descentM).spoken}`,
+    `highest ${formatHeight(stats.highM).spoken} at ${formatLength(points[stats.highIndex].distanceM).spoken}`,
+  ].join(', ');
+}

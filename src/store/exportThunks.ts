@@ -1,0 +1,53 @@
+import { getExportFileName, serializeExport } from '../domain/exportFile';
+import { toDataSet } from '../domain/routeRecord';
+import type { AppThunk } from './store';
+import { showWarning } from './toastSlice';
+
+/** The app that received an export can still be reading it after the share sheet has closed. */
+const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1000;
+
+/** Resolves once the file is written. It does not await the share sheet, which may never answer. */
+export function exportAllData(): AppThunk<Promise<void>> {
+  return async (
+    dispatch,
+    getState,
+    { services: { files, getCurrentTime } },
+  ) => {
+    const { records, settings } = getState();
+    const exportedAt = getCurrentTime();
+    const fileName = getExportFileName(exportedAt);
+
+    async function reportFailure(): Promise<void> {
+      dispatch(showWarning("Couldn't export — try again"));
+      // A file that cannot be deleted now expires like any other.
+      await files.deleteExport(fileName).catch(() => undefined);
+    }
+
+    try {
+      await files.writeExport(
+        fileName,
+        serializeExport({ dataSet: toDataSet(records), settings }, exportedAt),
+      );
+      files.shareExport(fileName).catch(reportFailure);
+    } catch {
+      await reportFailure();
+    }
+  };
+}
+
+export function deleteExpiredExports(): AppThunk<Promise<void>> {
+  return async (
+    _dispatch,
+    _getState,
+    { services: { files, getCurrentTime } },
+  ) => {
+    for (const { fileName, modifiedAt } of await files.listExports()) {
+      if (
+        getCurrentTime().getTime() - modifiedAt.getTime() >=
+        EXPORT_RETENTION_MS
+      ) {
+        await files.deleteExport(fileName);
+      }
+    }
+  };
+}

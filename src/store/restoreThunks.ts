@@ -1,0 +1,87 @@
+import { parseExport } from '../domain/exportFile';
+import { MAX_EXPORT_MEGABYTES } from '../domain/limits';
+import { planRestore } from '../domain/restorePlan';
+import type { Result } from '../domain/Result';
+import { groupByRoute, toDataSet } from '../domain/routeRecord';
+import { commitWrite, type WriteThunk } from './commitWrite';
+import { recordsLoaded } from './recordsSlice';
+import { restoreFileRead, type RestorePreview } from './restoreSlice';
+import { saveSettings } from './settingsThunks';
+import type { AppThunk, RootState } from './store';
+import { showSuccess } from './toastSlice';
+
+const MAX_EXPORT_BYTES = MAX_EXPORT_MEGABYTES * 1024 * 1024;
+
+function createPreview(
+  text: string,
+  { records, settings }: RootState,
+  createId: () => string,
+): Result<RestorePreview> {
+  const { value: content, error } = parseExport(text, settings);
+  if (error !== undefined) {
+    return { error };
+  }
+  const { routes, waypoints, walks } = content.dataSet;
+  return {
+    value: {
+      ...planRestore(content.dataSet, records, createId),
+      rowCounts: {
+        routes: routes.length,
+        waypoints: waypoints.length,
+        walks: walks.length,
+      },
+      settings: records.length === 0 ? content.settings : null,
+    },
+  };
+}
+
+/** Stores the chosen file's preview or its error. Resolves with `false` when the walker cancels. */
+export function pickRestoreFile(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { services }) => {
+    const selection = await services.files
+      .pickTextFile(MAX_EXPORT_BYTES)
+      .catch(() => null);
+    if (selection === null) {
+      const error =
+        "The file couldn't be read. It may be empty, or not on this phone yet.";
+      dispatch(restoreFileRead({ fileName: null, preview: { error } }));
+      return true;
+    }
+    if (selection.status === 'cancelled') {
+      return false;
+    }
+    const preview =
+      selection.status === 'tooLarge'
+        ? {
+            error: `The file is larger than the ${MAX_EXPORT_MEGABYTES} MB that Ridgebook can restore.`,
+          }
+        : createPreview(selection.text, getState(), services.createId);
+    dispatch(restoreFileRead({ fileName: selection.fileName, preview }));
+    return true;
+  };
+}
+
+export function applyRestore({
+  additions,
+  settings,
+}: RestorePreview): WriteThunk {
+  return async (dispatch, getState) => {
+    const stored = toDataSet(getState().records);
+    const records = groupByRoute({
+      routes: [...stored.routes, ...additions.routes],
+      waypoints: [...stored.waypoints, ...additions.waypoints],
+      walks: [...stored.walks, ...additions.walks],
+    });
+    const isCommitted = await dispatch(
+      commitWrite(
+        repository => repository.insertDataSet(additions),
+        recordsLoaded(records),
+      ),
+    );
+    if (isCommitted) {
+      dispatch(showSuccess('Your export has been restored'));
+      await dispatch(saveSettings(settings ?? {}));
+    }
+    return isCommitted;
+  };
+}

@@ -1,0 +1,46 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createFormatter } from '../domain/formatter';
+import { computeProfileStats } from '../domain/profile';
+import { createNameCollator, sortRoutes } from '../domain/routeOrder';
+import type { RouteRecord } from '../domain/routeRecord';
+import { findSlopes } from '../domain/slopes';
+import { computeTotals } from '../domain/totals';
+import { computeWalkHistory } from '../domain/walkHistory';
+import type { RootState } from './store';
+
+// Cached by the identity of the arguments, so a write recomputes only the route that it changed.
+export const getProfileStats = weakMapMemoize(computeProfileStats);
+export const getSlopes = weakMapMemoize(findSlopes);
+export const getWalkHistory = weakMapMemoize(computeWalkHistory);
+export const getFormatter = weakMapMemoize(createFormatter);
+const getNameCollator = weakMapMemoize(createNameCollator);
+
+export function selectRecords(state: RootState): readonly RouteRecord[] {
+  return state.records;
+}
+
+export function selectRouteRecord(
+  state: RootState,
+  routeId: string,
+): RouteRecord | undefined {
+  return state.records.find(record => record.route.id === routeId);
+}
+
+export const selectSortedRecords = createSelector(
+  [
+    selectRecords,
+    state => state.settings.routeSort,
+    (_state, languageTag: string) => languageTag,
+  ],
+  (records, routeSort, languageTag) =>
+    sortRoutes(records, routeSort, getNameCollator(languageTag)),
+);
+
+export const selectTotals = createSelector([selectRecords], computeTotals);
+
+export function selectWalkCount(state: RootState): number {
+  return state.records.reduce(
+    (count, record) => count + record.walks.length,
+    0,
+  );
+}

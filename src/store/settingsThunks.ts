@@ -1,0 +1,60 @@
+import {
+  getDefaultSettings,
+  parseSettings,
+  SETTING_KEYS,
+  type Settings,
+} from '../domain/settings';
+import { WRITE_FAILURE_MESSAGE } from './commitWrite';
+import { settingsLoaded } from './sessionSlice';
+import { settingsChanged } from './settingsSlice';
+import type { AppThunk } from './store';
+import { showWarning } from './toastSlice';
+
+export function loadSettings(): AppThunk<Promise<void>> {
+  return async (
+    dispatch,
+    _getState,
+    { services: { settingsStorage, locale } },
+  ) => {
+    const entries = await Promise.all(
+      SETTING_KEYS.map(async key => [
+        key,
+        await settingsStorage.getItem(key).catch(() => null),
+      ]),
+    );
+    dispatch(
+      settingsChanged(
+        parseSettings(
+          Object.fromEntries(entries),
+          getDefaultSettings(locale.usesMetricSystem),
+        ),
+      ),
+    );
+    dispatch(settingsLoaded());
+  };
+}
+
+export function saveSettings(
+  changes: Partial<Settings>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    try {
+      for (const [key, value] of Object.entries(changes)) {
+        await services.settingsStorage.setItem(key, value);
+        dispatch(settingsChanged({ [key]: value }));
+      }
+    } catch {
+      dispatch(showWarning(WRITE_FAILURE_MESSAGE));
+    }
+  };
+}
+
+/** Rejects when the storage does. */
+export function resetSettings(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    await Promise.all(
+      SETTING_KEYS.map(key => services.settingsStorage.removeItem(key)),
+    );
+    await dispatch(loadSettings());
+  };
+}

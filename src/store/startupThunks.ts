@@ -1,0 +1,76 @@
+import { NewerSchemaError } from '../database/Repository';
+import { toLocalDate } from '../domain/dates';
+import type { LocalDate } from '../domain/entities';
+import { groupByRoute } from '../domain/routeRecord';
+import { withTimeout } from '../services/withTimeout';
+import { deleteExpiredExports } from './exportThunks';
+import { recordsLoaded } from './recordsSlice';
+import { clockRead, databaseOpenFinished } from './sessionSlice';
+import { loadSettings } from './settingsThunks';
+import type { AppThunk } from './store';
+import { showWarning } from './toastSlice';
+
+// After some native errors the driver never calls back. Loading gets longer, as it grows with the data.
+const OPEN_TIMEOUT_MS = 10_000;
+const LOAD_TIMEOUT_MS = 60_000;
+
+export function readClock(): AppThunk<LocalDate> {
+  return (dispatch, _getState, { services }) =>
+    dispatch(clockRead(toLocalDate(services.getCurrentTime()))).payload;
+}
+
+/** A database that opens but cannot be read counts as a failed open. */
+export function openDatabase(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, context) => {
+    try {
+      context.repository = await withTimeout(
+        context.services.database.openRepository(),
+        OPEN_TIMEOUT_MS,
+      );
+      const dataSet = await withTimeout(
+        context.repository.loadDataSet(),
+        LOAD_TIMEOUT_MS,
+      );
+      dispatch(recordsLoaded(groupByRoute(dataSet)));
+      dispatch(databaseOpenFinished('ready'));
+    } catch (error) {
+      if (context.repository !== null) {
+        await withTimeout(context.repository.close(), OPEN_TIMEOUT_MS).catch(
+          () => undefined,
+        );
+        context.repository = null;
+      }
+      dispatch(
+        databaseOpenFinished(
+          error instanceof NewerSchemaError ? 'newerSchema' : 'failed',
+        ),
+      );
+    }
+  };
+}
+
+export function startApp(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    dispatch(readClock());
+    await Promise.all([dispatch(loadSettings()), dispatch(openDatabase())]);
+    // An export that cannot be deleted now is tried again at the next launch.
+    await dispatch(deleteExpiredExports()).catch(() => undefined);
+  };
+}
+
+/** Keeps the unreadable database under another name, and opens an empty one. */
+export function startOver(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    try {
+      await services.database.archiveDatabase();
+      await dispatch(openDatabase());
+    } catch {
+      // `databaseStatus` is still `failed`, which is reported below.
+    }
+    if (getState().session.databaseStatus !== 'ready') {
+      dispatch(
+        showWarning("Couldn't start over — free some storage and try again"),
+      );
+    }
+  };
+}
