@@ -1,10 +1,11 @@
 import { padNumber } from './dates';
-import { SECONDS_PER_HOUR, splitDuration } from './durations';
+import { formatDuration, SECONDS_PER_HOUR, splitDuration } from './durations';
 import { divideAndRound, toMicrometres } from './exactNumbers';
 import {
   formatCount,
   formatScaledInteger,
   formatShortestDecimal,
+  pluralizeNoun,
   type NumberSeparators,
 } from './numberFormat';
 import type { UnitSystem } from './settings';
@@ -42,12 +43,15 @@ export function createFigure(
 export interface Formatter extends DisplayUnits {
   separators: NumberSeparators;
   formatLength(distanceM: number | null, decimalCount?: number): Figure;
-  formatHeight(heightM: number | null): Figure;
+  formatHeight(heightM: number | null, decimalCount?: number): Figure;
   /** "4.1 h". */
   formatHours(durationS: number): Figure;
   /** "4 h 05 min". */
   formatExactTime(durationS: number): Figure;
+  /** "4:05". */
+  formatWalkTime(durationS: number): Figure;
   formatCount(count: number, noun: string): string;
+  formatCountFigure(count: number, noun: string): Figure;
   formatTick(value: number): string;
 }
 
@@ -104,9 +108,21 @@ export function createFormatter(
     separators,
     formatLength: (distanceM, decimalCount) =>
       formatInUnit(distanceM, distanceUnit, decimalCount),
-    formatHeight: heightM => formatInUnit(heightM, heightUnit),
+    formatHeight: (heightM, decimalCount) =>
+      formatInUnit(heightM, heightUnit, decimalCount),
     formatHours,
     formatExactTime,
+    formatWalkTime: durationS =>
+      createFigure(
+        formatDuration(durationS),
+        undefined,
+        formatExactTime(durationS).spoken,
+      ),
+    formatCountFigure: (count, noun) =>
+      createFigure(
+        formatScaledInteger(count, 0, separators),
+        pluralizeNoun(noun, count),
+      ),
     formatCount: (count, noun) => formatCount(count, noun, separators),
     formatTick: value =>
       formatShortestDecimal(Math.round(value * 1e4), 4, separators),

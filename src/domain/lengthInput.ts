@@ -1,6 +1,10 @@
 import { normalizeMetres, toMetres, toMicrometres } from './exactNumbers';
 import { isInRange, type Range } from './limits';
-import { formatShortestDecimal, type NumberSeparators } from './numberFormat';
+import {
+  formatShortestDecimal,
+  pluralizeNoun,
+  type NumberSeparators,
+} from './numberFormat';
 import type { Result } from './Result';
 import { toScaledInteger, type LengthUnit } from './units';
 
@@ -62,7 +66,7 @@ export function parseLength(
     isAmbiguous ||
     fraction.replace(/0+$/, '').length > unit.inputDecimalCount
   ) {
-    const places = unit.inputDecimalCount === 1 ? 'place' : 'places';
+    const places = pluralizeNoun('place', unit.inputDecimalCount);
     return { error: `Use at most ${unit.inputDecimalCount} decimal ${places}` };
   }
   const value = Number(`${sign}0${integer}.${fraction}0`);

@@ -30,11 +30,16 @@ export function formatShortestDecimal(
     : formatScaledInteger(scaledValue, decimalCount, separators);
 }
 
-/** "1 walk", "1,200 walks". `noun` must have a regular plural. */
+/** `noun` must have a regular plural. */
+export function pluralizeNoun(noun: string, count: number): string {
+  return count === 1 ? noun : `${noun}s`;
+}
+
+/** "1 walk", "1,200 walks". */
 export function formatCount(
   count: number,
   noun: string,
   separators: NumberSeparators,
 ): string {
-  return `${formatScaledInteger(count, 0, separators)} ${noun}${count === 1 ? '' : 's'}`;
+  return `${formatScaledInteger(count, 0, separators)} ${pluralizeNoun(noun, count)}`;
 }

@@ -1,6 +1,6 @@
-import type { ProfilePoint } from './entities';
+import type { ProfilePoint, Waypoint } from './entities';
 import type { Figure, Formatter } from './formatter';
-import type { ProfileStats } from './profile';
+import { computeStatsSoFar, type ProfileStats } from './profile';
 
 /** The distance of the point at `index`, with a third decimal if two would match a neighbour's. */
 export function formatPointDistance(
@@ -38,4 +38,34 @@ export function describeProfile(
     `descent ${formatHeight(stats.descentM).spoken}`,
     `highest ${formatHeight(stats.highM).spoken} at ${formatLength(points[stats.highIndex].distanceM).spoken}`,
   ].join(', ');
+}
+
+export interface WaypointReading {
+  /** "790 m · 8.30 km". */
+  position: string;
+  name: string;
+  /** From the start of the route to this waypoint. */
+  ascentM: number;
+  descentM: number;
+  spoken: string;
+}
+
+export function readWaypoint(
+  waypoints: readonly Waypoint[],
+  index: number,
+  formatter: Formatter,
+): WaypointReading {
+  const { formatHeight } = formatter;
+  const { heightM, label } = waypoints[index];
+  const { ascentM, descentM } = computeStatsSoFar(waypoints, index);
+  const height = formatHeight(heightM);
+  const distance = formatPointDistance(waypoints, index, formatter);
+  const name = label ?? `Waypoint ${index + 1}`;
+  return {
+    position: `${height.text} · ${distance.text}`,
+    name,
+    ascentM,
+    descentM,
+    spoken: `${name}, ${height.spoken} at ${distance.spoken}, so far ascent ${formatHeight(ascentM).spoken}, descent ${formatHeight(descentM).spoken}`,
+  };
 }

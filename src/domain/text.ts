@@ -2,8 +2,8 @@ import type { TextRule } from './limits';
 import type { Result } from './Result';
 
 // With the u flag, the surrogate range matches unpaired halves only, which UTF-8 cannot store.
-// eslint-disable-next-line no-control-regex
 const UNSTORABLE_CHARACTERS =
+  // eslint-disable-next-line no-control-regex
   /[\u0000-\u0009\u000b-\u001f\u007f-\u009f\ud800-\udfff]/gu;
 
 export function countCodePoints(text: string): number {

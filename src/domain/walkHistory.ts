@@ -63,3 +63,13 @@ export function findOutdatedWalks(
       walk.routeDescentM !== current.routeDescentM,
   );
 }
+
+/** A route's only walk is not marked: there is nothing to be faster than. */
+export function isMarkedFastest(
+  walk: Walk,
+  history: WalkHistory | null,
+): boolean {
+  return (
+    history !== null && history.walkCount > 1 && walk === history.fastestWalk
+  );
+}

@@ -38,7 +38,7 @@ export interface FileService {
   pickTextFile(maxSizeBytes: number): Promise<FileSelection>;
 }
 
-/** The picker is open for as long as it is mounted. */
+/** The picker is open for as long as it is mounted. An inline one can select many times, and never dismisses. */
 export interface DatePickerProps {
   date: LocalDate;
   maximumDate: LocalDate;

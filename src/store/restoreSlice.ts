@@ -12,7 +12,7 @@ export interface RestorePreview extends RestorePlan {
 
 /** The file that the restore sheet shows. */
 export interface PendingRestore {
-  fileName: string | null;
+  fileName: string;
   preview: Result<RestorePreview>;
 }
 

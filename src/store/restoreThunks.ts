@@ -8,7 +8,7 @@ import { recordsLoaded } from './recordsSlice';
 import { restoreFileRead, type RestorePreview } from './restoreSlice';
 import { saveSettings } from './settingsThunks';
 import type { AppThunk, RootState } from './store';
-import { showSuccess } from './toastSlice';
+import { showSuccess, toastDismissed } from './toastSlice';
 
 const MAX_EXPORT_BYTES = MAX_EXPORT_MEGABYTES * 1024 * 1024;
 
@@ -44,12 +44,16 @@ export function pickRestoreFile(): AppThunk<Promise<boolean>> {
     if (selection === null) {
       const error =
         "The file couldn't be read. It may be empty, or not on this phone yet.";
-      dispatch(restoreFileRead({ fileName: null, preview: { error } }));
+      dispatch(
+        restoreFileRead({ fileName: 'Unreadable file', preview: { error } }),
+      );
       return true;
     }
     if (selection.status === 'cancelled') {
       return false;
     }
+    // An Undo that is still on offer would outdate the preview.
+    dispatch(toastDismissed());
     const preview =
       selection.status === 'tooLarge'
         ? {

@@ -8,7 +8,7 @@ import { recordsLoaded } from './recordsSlice';
 import { clockRead, databaseOpenFinished } from './sessionSlice';
 import { loadSettings } from './settingsThunks';
 import type { AppThunk } from './store';
-import { showWarning } from './toastSlice';
+import { showWarning, toastDismissed } from './toastSlice';
 
 // After some native errors the driver never calls back. Loading gets longer, as it grows with the data.
 const OPEN_TIMEOUT_MS = 10_000;
@@ -20,7 +20,7 @@ export function readClock(): AppThunk<LocalDate> {
 }
 
 /** A database that opens but cannot be read counts as a failed open. */
-export function openDatabase(): AppThunk<Promise<void>> {
+function openDatabase(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
     try {
       context.repository = await withTimeout(
@@ -58,9 +58,20 @@ export function startApp(): AppThunk<Promise<void>> {
   };
 }
 
+export function retryOpen(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    dispatch(toastDismissed());
+    await dispatch(openDatabase());
+    if (getState().session.databaseStatus !== 'ready') {
+      dispatch(showWarning("Your routes still won't open"));
+    }
+  };
+}
+
 /** Keeps the unreadable database under another name, and opens an empty one. */
 export function startOver(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
+    dispatch(toastDismissed());
     try {
       await services.database.archiveDatabase();
       await dispatch(openDatabase());

@@ -27,10 +27,13 @@ export const toastSlice = createSlice({
   reducers: {
     toastShown: (_state, { payload }: PayloadAction<Toast>) => payload,
     toastDismissed: () => null,
+    orderWarningDismissed: state =>
+      state?.action?.type === 'editDistance' ? null : state,
   },
 });
 
-export const { toastShown, toastDismissed } = toastSlice.actions;
+export const { toastShown, toastDismissed, orderWarningDismissed } =
+  toastSlice.actions;
 
 export function showSuccess(
   message: string,

@@ -1,0 +1,124 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Waypoint } from '../../domain/entities';
+import { readWaypoint, type WaypointReading } from '../../domain/profileText';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { LAYOUT } from '../../styles/layout';
+import { BORDER_WIDTH, SPACING } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { HeightChange } from '../common/HeightChange';
+import { NO_SELECTION } from './ChartMarker';
+
+const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const HINT = 'Slide along the profile to read each waypoint';
+
+function ReadingLines({ reading }: { reading: WaypointReading }): ReactElement {
+  return (
+    <>
+      <View style={LAYOUT.spread}>
+        <AppText variant="bodyStrong">{reading.position}</AppText>
+        <AppText variant="secondary" numberOfLines={1} style={styles.name}>
+          {reading.name}
+        </AppText>
+      </View>
+      <View style={LAYOUT.wrap}>
+        <AppText variant="secondary">So far</AppText>
+        <HeightChange
+          direction="ascent"
+          heightChangeM={reading.ascentM}
+          isPill
+        />
+        <HeightChange
+          direction="descent"
+          heightChangeM={reading.descentM}
+          isPill
+        />
+      </View>
+    </>
+  );
+}
+
+interface ChartReadoutProps {
+  waypoints: readonly Waypoint[];
+  summary: string;
+  selectedIndex: SharedValue<number>;
+  /** The chart. As a child it does not render again when the selection changes. */
+  children: ReactNode;
+}
+
+/** Shows the selected waypoint beneath the chart, and lets a screen reader step through them. */
+export function ChartReadout({
+  waypoints,
+  summary,
+  selectedIndex,
+  children,
+}: ChartReadoutProps): ReactElement {
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const { fontScale } = useScreenLayout();
+  const [index, setIndex] = useState(NO_SELECTION);
+  const reading =
+    index in waypoints ? readWaypoint(waypoints, index, formatter) : undefined;
+
+  useAnimatedReaction(
+    () => selectedIndex.get(),
+    (current, previous) => {
+      if (current !== (previous ?? NO_SELECTION)) {
+        scheduleOnRN(setIndex, current);
+      }
+    },
+  );
+
+  function handleStep({ nativeEvent }: AccessibilityActionEvent): void {
+    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
+    selectedIndex.set(
+      Math.min(Math.max(index + step, 0), waypoints.length - 1),
+    );
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={`Profile: ${summary}`}
+      aria-valuemin={0}
+      aria-valuemax={waypoints.length}
+      aria-valuenow={index + 1}
+      aria-valuetext={reading?.spoken ?? 'No waypoint selected'}
+      accessibilityActions={STEP_ACTIONS}
+      onAccessibilityAction={handleStep}
+    >
+      {children}
+      <View
+        style={[
+          styles.readout,
+          {
+            borderColor: colors.divider,
+            minHeight: 48 * fontScale + 2 * SPACING.sm,
+          },
+        ]}
+      >
+        {reading ? (
+          <ReadingLines reading={reading} />
+        ) : (
+          <AppText variant="secondary">{HINT}</AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: {
+    borderTopWidth: BORDER_WIDTH,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80, textAlign: 'right' },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { LAYOUT } from '../../styles/layout';
+import { SPACING } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
+import { getGroupPosition, GroupedRow } from './GroupedRow';
+import { Icon } from './Icon';
+import { ChevronRightIcon } from './icons';
+import { PressTarget } from './PressTarget';
+import { RowContent, type RowContentProps } from './RowContent';
+
+export interface ListAction extends Pick<
+  RowContentProps,
+  'glyph' | 'title' | 'subtitle' | 'color'
+> {
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  onPress(): void;
+}
+
+export function ActionList({
+  actions,
+}: {
+  actions: readonly ListAction[];
+}): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View>
+      {actions.map(
+        (
+          { isDisabled = false, isBusy = false, onPress, ...content },
+          index,
+        ) => (
+          <GroupedRow
+            key={content.title}
+            {...getGroupPosition(index, actions.length)}
+          >
+            <PressTarget
+              label={
+                content.subtitle
+                  ? `${content.title}, ${content.subtitle}`
+                  : content.title
+              }
+              disabled={isDisabled}
+              aria-busy={isBusy}
+              onPress={onPress}
+              style={styles.row}
+            >
+              <View style={LAYOUT.fill}>
+                <RowContent
+                  {...content}
+                  color={isDisabled ? 'onSurfaceMuted' : content.color}
+                />
+              </View>
+              {isBusy ? (
+                <ActivityIndicator aria-hidden color={colors.ascent} />
+              ) : (
+                !isDisabled && <Icon glyph={ChevronRightIcon} />
+              )}
+            </PressTarget>
+          </GroupedRow>
+        ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { LAYOUT } from '../../styles/layout';
+import { RADII, SPACING } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { LinkButton } from './LinkButton';
+import { Surface } from './Surface';
+
+const TITLE = 'Discard changes?';
+
+interface DiscardPromptProps {
+  onDiscard(): void;
+  onKeepEditing(): void;
+}
+
+export function DiscardPrompt({
+  onDiscard,
+  onKeepEditing,
+}: DiscardPromptProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Animated.View
+      entering={FadeIn.duration(150)}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.backdrop,
+        { backgroundColor: colors.backdrop },
+      ]}
+    >
+      <Surface
+        role="alertdialog"
+        aria-modal
+        aria-label={TITLE}
+        onAccessibilityEscape={onKeepEditing}
+        style={styles.dialog}
+      >
+        <AppText role="heading" variant="section" style={LAYOUT.centeredText}>
+          {TITLE}
+        </AppText>
+        <AppText
+          color="onSurfaceMuted"
+          style={[styles.message, LAYOUT.centeredText]}
+        >
+          What you typed hasn't been saved.
+        </AppText>
+        <Button label="Keep editing" onPress={onKeepEditing} />
+        <LinkButton label="Discard" color="danger" onPress={onDiscard} />
+      </Surface>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { justifyContent: 'center', padding: SPACING.xl },
+  dialog: {
+    borderRadius: RADII.sheet,
+    padding: SPACING.xl,
+    paddingBottom: SPACING.md,
+    gap: SPACING.sm,
+  },
+  message: { marginBottom: SPACING.sm },
+});

@@ -1,0 +1,37 @@
+import { useContext, useEffect, useRef, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { RevealContext } from '../../hooks/useScrollReveal';
+import { SPACING } from '../../styles/metrics';
+import { AppText } from './AppText';
+
+/** Announces itself and scrolls into view when it appears. */
+export function FieldError({
+  message,
+}: {
+  message?: string;
+}): ReactElement | null {
+  const viewRef = useRef<View>(null);
+  const revealView = useContext(RevealContext);
+
+  useEffect(() => {
+    if (message !== undefined) {
+      AccessibilityInfo.announceForAccessibility(message);
+      revealView(viewRef.current);
+    }
+  }, [message, revealView]);
+
+  if (message === undefined) {
+    return null;
+  }
+  return (
+    <View ref={viewRef} collapsable={false} style={styles.error}>
+      <AppText role="alert" variant="secondary" color="danger">
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { marginTop: SPACING.xs },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LAYOUT } from '../../styles/layout';
+import {
+  BORDER_WIDTH,
+  CONTROL_HEIGHT,
+  RADII,
+  SPACING,
+} from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+
+interface FieldFrameProps {
+  ref?: Ref<View>;
+  label?: string;
+  isActive: boolean;
+  error?: string;
+  /** Marks the field where its error is shown elsewhere. */
+  isInvalid?: boolean;
+  children: ReactNode;
+}
+
+/** The label, border and error that every kind of field shares. */
+export function FieldFrame({
+  ref,
+  label,
+  isActive,
+  error,
+  isInvalid = error !== undefined,
+  children,
+}: FieldFrameProps): ReactElement {
+  const { colors } = useTheme();
+  const restingColor = isActive ? colors.ascent : colors.inputBorder;
+  const borderStyle = {
+    borderColor: isInvalid ? colors.danger : restingColor,
+    borderWidth: isActive || isInvalid ? 2 : BORDER_WIDTH,
+  };
+  return (
+    <View ref={ref} collapsable={false}>
+      {label !== undefined && (
+        // The control inside carries the same label.
+        <AppText aria-hidden variant="secondaryStrong" style={styles.label}>
+          {label}
+        </AppText>
+      )}
+      <View style={[styles.box, { backgroundColor: colors.page }]}>
+        {children}
+        {/* An overlay, so that a thicker border does not move the content. */}
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            LAYOUT.ignoresTouches,
+            styles.border,
+            borderStyle,
+          ]}
+        />
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { marginBottom: SPACING.xs },
+  box: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.field,
+  },
+  border: { borderRadius: RADII.field },
+});

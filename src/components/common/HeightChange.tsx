@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SlopeDirection } from '../../domain/slopes';
+import { useFormatter } from '../../hooks/useFormatter';
+import { RADII, SPACING } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
+import { AppText } from './AppText';
+import { DIRECTION_STYLES } from './directions';
+import { Icon } from './Icon';
+
+interface HeightChangeProps {
+  direction: SlopeDirection;
+  heightChangeM: number;
+  isPill?: boolean;
+}
+
+/** An ascent or a descent, with its arrow and colour. */
+export function HeightChange({
+  direction,
+  heightChangeM,
+  isPill = false,
+}: HeightChangeProps): ReactElement {
+  const { colors } = useTheme();
+  const { formatHeight } = useFormatter();
+  const { glyph, color, tint } = DIRECTION_STYLES[direction];
+  return (
+    <View
+      style={[
+        styles.content,
+        isPill && [styles.pill, { backgroundColor: colors[tint] }],
+      ]}
+    >
+      <Icon glyph={glyph} color={color} size={isPill ? 14 : 16} />
+      <AppText
+        variant={isPill ? 'secondaryStrong' : 'bodyStrong'}
+        color={color}
+      >
+        {formatHeight(heightChangeM).text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  pill: {
+    borderRadius: RADII.chip,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 1,
+  },
+});

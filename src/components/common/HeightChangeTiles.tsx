@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Figure } from '../../domain/formatter';
+import type { SlopeDirection } from '../../domain/slopes';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { LAYOUT } from '../../styles/layout';
+import { SPACING } from '../../styles/metrics';
+import { AppText } from './AppText';
+import { DIRECTION_STYLES } from './directions';
+import { EqualColumns } from './EqualColumns';
+import { estimateFigureWidth, FigureText } from './FigureText';
+import { Icon } from './Icon';
+import { ChevronRightIcon } from './icons';
+import { ReadableGroup } from './ReadableGroup';
+import { Surface } from './Surface';
+
+interface TileContent {
+  label: string;
+  heightChangeM: number | null;
+  caption?: Pick<Figure, 'text' | 'spoken'>;
+}
+
+interface TileProps extends TileContent {
+  direction: SlopeDirection;
+  onPress?(): void;
+}
+
+function HeightChangeTile({
+  direction,
+  label,
+  heightChangeM,
+  caption,
+  onPress,
+}: TileProps): ReactElement {
+  const figure = useFormatter().formatHeight(heightChangeM);
+  const { glyph, color, tint } = DIRECTION_STYLES[direction];
+  const spokenLabel = `${label} ${figure.spoken}${caption ? `, ${caption.spoken}` : ''}`;
+  return (
+    <ReadableGroup label={spokenLabel} onPress={onPress} style={LAYOUT.grow}>
+      <Surface tint={tint} isPadded style={LAYOUT.grow}>
+        <View style={LAYOUT.inline}>
+          <Icon glyph={glyph} color={color} size={16} />
+          <AppText variant="secondaryStrong" color={color} style={LAYOUT.grow}>
+            {label}
+          </AppText>
+          {onPress && <Icon glyph={ChevronRightIcon} color={color} size={16} />}
+        </View>
+        <FigureText figure={figure} variant="figureMedium" />
+        {caption && <AppText variant="caption">{caption.text}</AppText>}
+      </Surface>
+    </ReadableGroup>
+  );
+}
+
+interface HeightChangeTilesProps extends Record<SlopeDirection, TileContent> {
+  onPress?(): void;
+}
+
+/** Ascent and descent side by side, or one below the other when a figure needs the width. */
+export function HeightChangeTiles({
+  ascent,
+  descent,
+  onPress,
+}: HeightChangeTilesProps): ReactElement {
+  const { contentWidth, fontScale, isStacked } = useScreenLayout();
+  const longestFigure = useFormatter().formatHeight(
+    Math.max(ascent.heightChangeM ?? 0, descent.heightChangeM ?? 0),
+  );
+  const availableWidth = (contentWidth - SPACING.md) / 2 - 2 * SPACING.lg;
+  const isTooWide =
+    estimateFigureWidth(longestFigure, 'figureMedium', fontScale) >
+    availableWidth;
+  return (
+    <EqualColumns isStacked={isStacked || isTooWide}>
+      <HeightChangeTile direction="ascent" {...ascent} onPress={onPress} />
+      <HeightChangeTile direction="descent" {...descent} onPress={onPress} />
+    </EqualColumns>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ColorToken } from '../../styles/colors';
+import { LAYOUT } from '../../styles/layout';
+import { MIN_TOUCH_SIZE } from '../../styles/metrics';
+import { Icon } from './Icon';
+import { IconBadge } from './IconBadge';
+import type { LucideIcon } from './icons';
+import { PressTarget } from './PressTarget';
+
+interface IconButtonProps {
+  label: string;
+  glyph: LucideIcon;
+  color?: ColorToken;
+  hasBadge?: boolean;
+  isDisabled?: boolean;
+  onPress(): void;
+}
+
+export function IconButton({
+  label,
+  glyph,
+  color = 'ascent',
+  hasBadge = false,
+  isDisabled = false,
+  onPress,
+}: IconButtonProps): ReactElement {
+  return (
+    <PressTarget
+      label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, LAYOUT.centered, isDisabled && styles.disabled]}
+    >
+      {hasBadge ? (
+        <IconBadge glyph={glyph} />
+      ) : (
+        <Icon
+          glyph={glyph}
+          color={isDisabled ? 'onSurfaceMuted' : color}
+          size={24}
+        />
+      )}
+    </PressTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+  disabled: { opacity: 0.35 },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ColorToken } from '../../styles/colors';
+import { LAYOUT } from '../../styles/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '../../styles/metrics';
+import { AppText } from './AppText';
+import { PressTarget } from './PressTarget';
+
+export interface LinkButtonProps {
+  label: string;
+  color?: ColorToken;
+  onPress(): void;
+}
+
+export function LinkButton({
+  label,
+  color = 'ascent',
+  onPress,
+}: LinkButtonProps): ReactElement {
+  return (
+    <PressTarget
+      label={label}
+      onPress={onPress}
+      style={[styles.link, LAYOUT.centered]}
+    >
+      <AppText variant="bodyStrong" color={color} style={LAYOUT.centeredText}>
+        {label}
+      </AppText>
+    </PressTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The padding widens the touch target; the margin keeps the text aligned with its neighbours.
+  link: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.md,
+    marginHorizontal: -SPACING.md,
+  },
+});

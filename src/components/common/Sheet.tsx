@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { DiscardGuard } from '../../hooks/useDiscardGuard';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { RevealContext, useScrollReveal } from '../../hooks/useScrollReveal';
+import { LAYOUT } from '../../styles/layout';
+import { RADII, SCREEN_MARGIN, SPACING } from '../../styles/metrics';
+import { SPRING } from '../../styles/motion';
+import { useTheme } from '../../styles/theme';
+import { DiscardPrompt } from './DiscardPrompt';
+import { SheetHeader } from './SheetHeader';
+import { ToastHost } from './ToastHost';
+
+interface SheetProps {
+  title: string;
+  guard?: DiscardGuard;
+  /** Stays above the keyboard while the content scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The content of a `transparentModal` screen. */
+export function Sheet({
+  title,
+  guard,
+  footer,
+  children,
+}: SheetProps): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { windowHeight } = useScreenLayout();
+  const { scrollViewProps, contentRef, revealView } = useScrollReveal();
+  const offsetY = useSharedValue(windowHeight / 2);
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: offsetY.get() }],
+  }));
+  const top = insets.top + SPACING.sm;
+
+  useEffect(() => {
+    offsetY.set(withSpring(0, SPRING));
+  }, [offsetY]);
+
+  function closeSheet(): void {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={closeSheet}
+      style={[styles.root, { backgroundColor: colors.backdrop }]}
+    >
+      {/* Edge-to-edge Android does not resize for the keyboard. The offset lets the keyboard cover the bottom inset. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        aria-hidden={guard?.isPromptOpen}
+        style={LAYOUT.fill}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          testID="sheet-backdrop"
+          onPress={closeSheet}
+          style={[LAYOUT.fill, { minHeight: top }]}
+        />
+        <Animated.View
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+            offsetStyle,
+          ]}
+        >
+          <SheetHeader title={title} offsetY={offsetY} onClose={closeSheet} />
+          <ScrollView
+            {...scrollViewProps}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
+            <View
+              ref={contentRef}
+              collapsable={false}
+              style={[styles.section, LAYOUT.stack]}
+            >
+              <RevealContext value={revealView}>{children}</RevealContext>
+            </View>
+          </ScrollView>
+          {footer && (
+            <View style={[styles.section, styles.footer]}>{footer}</View>
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      <View style={[styles.toastArea, { top }]}>
+        <ToastHost />
+      </View>
+      {guard?.isPromptOpen && (
+        <DiscardPrompt
+          onDiscard={guard.discardInput}
+          onKeepEditing={guard.closePrompt}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  section: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
+  footer: { paddingTop: SPACING.xs, gap: SPACING.xs },
+  toastArea: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    pointerEvents: 'box-none',
+  },
+});

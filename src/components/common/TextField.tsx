@@ -1,0 +1,75 @@
+import {
+  useContext,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, type View } from 'react-native';
+import { RevealContext } from '../../hooks/useScrollReveal';
+import { SPACING } from '../../styles/metrics';
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { FieldFrame } from './FieldFrame';
+
+interface TextFieldProps extends Omit<
+  AppTextInputProps,
+  'onFocus' | 'onBlur' | 'style'
+> {
+  /** For a field whose placeholder names it. */
+  isLabelHidden?: boolean;
+  error?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  isLabelHidden = false,
+  error,
+  leading,
+  trailing,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const frameRef = useRef<View>(null);
+  const revealView = useContext(RevealContext);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    revealView(frameRef.current);
+  }
+
+  return (
+    <FieldFrame
+      ref={frameRef}
+      label={isLabelHidden ? undefined : inputProps.label}
+      isActive={isFocused}
+      error={error}
+    >
+      {leading}
+      <AppTextInput
+        {...inputProps}
+        onFocus={handleFocus}
+        onBlur={() => setIsFocused(false)}
+        style={[
+          styles.input,
+          !leading && styles.paddedStart,
+          !trailing && styles.paddedEnd,
+          inputProps.multiline && styles.multiline,
+        ]}
+      />
+      {trailing}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { paddingHorizontal: 0, paddingVertical: SPACING.sm },
+  paddedStart: { paddingLeft: SPACING.md },
+  paddedEnd: { paddingRight: SPACING.md },
+  multiline: {
+    minHeight: 88,
+    maxHeight: 176,
+    paddingTop: SPACING.md,
+    textAlignVertical: 'top',
+  },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import type { Figure } from '../../domain/formatter';
+import type { ProfileStats } from '../../domain/profile';
+import {
+  summarizeSlopes,
+  type Slope,
+  type SlopeSummary,
+} from '../../domain/slopes';
+import { useFormatter } from '../../hooks/useFormatter';
+import { FigureStrip } from '../common/FigureStrip';
+import { HeightChangeTiles } from '../common/HeightChangeTiles';
+
+interface RouteFiguresProps {
+  stats: ProfileStats;
+  slopes: readonly Slope[];
+  onOpenSlopes(): void;
+}
+
+export function RouteFigures({
+  stats,
+  slopes,
+  onOpenSlopes,
+}: RouteFiguresProps): ReactElement {
+  const { formatLength, formatHeight, formatCount } = useFormatter();
+  const summaries = summarizeSlopes(slopes);
+
+  function describeSlopes(
+    { count, maxHeightChangeM }: SlopeSummary,
+    noun: string,
+  ): Pick<Figure, 'text' | 'spoken'> | undefined {
+    if (!stats.hasProfile) {
+      return undefined;
+    }
+    if (count === 0) {
+      return { text: `No ${noun}s`, spoken: `no ${noun}s` };
+    }
+    const max = formatHeight(maxHeightChangeM);
+    return {
+      text: `${formatCount(count, noun)} · max\u00a0${max.text}`,
+      spoken: `${formatCount(count, noun)}, max ${max.spoken}`,
+    };
+  }
+
+  return (
+    <>
+      <HeightChangeTiles
+        ascent={{
+          label: 'Ascent',
+          heightChangeM: stats.ascentM,
+          caption: describeSlopes(summaries.ascent, 'climb'),
+        }}
+        descent={{
+          label: 'Descent',
+          heightChangeM: stats.descentM,
+          caption: describeSlopes(summaries.descent, 'descent'),
+        }}
+        onPress={slopes.length > 0 ? onOpenSlopes : undefined}
+      />
+      <FigureStrip
+        figures={[
+          { label: 'Length', figure: formatLength(stats.lengthM) },
+          { label: 'High point', figure: formatHeight(stats.highM) },
+          { label: 'Low point', figure: formatHeight(stats.lowM) },
+        ]}
+      />
+    </>
+  );
+}

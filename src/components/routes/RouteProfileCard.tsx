@@ -1,0 +1,128 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDate } from '../../domain/dates';
+import type { ProfileStats } from '../../domain/profile';
+import { describeProfile } from '../../domain/profileText';
+import type { RouteRecord } from '../../domain/routeRecord';
+import type { SlopeDirection } from '../../domain/slopes';
+import { useChartMetrics } from '../../hooks/useChartLayout';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { useToday } from '../../hooks/useToday';
+import { LAYOUT } from '../../styles/layout';
+import { SPACING } from '../../styles/metrics';
+import { ProfilePlaceholder } from '../charts/ProfilePlaceholder';
+import { ProfileSilhouette } from '../charts/ProfileSilhouette';
+import { AppText } from '../common/AppText';
+import { HeightChange } from '../common/HeightChange';
+import { PressTarget } from '../common/PressTarget';
+import { Surface } from '../common/Surface';
+
+const SILHOUETTE_HEIGHT = 72;
+
+function CardFigure({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement {
+  const { isNarrow } = useScreenLayout();
+  return (
+    <View style={isNarrow && styles.halfWidth}>
+      <AppText variant="caption">{label}</AppText>
+      {children}
+    </View>
+  );
+}
+
+interface RouteProfileCardProps {
+  record: RouteRecord;
+  stats: ProfileStats;
+  onPress(routeId: string): void;
+}
+
+export const RouteProfileCard = memo(function RouteProfileCardView({
+  record: { route, waypoints, walks },
+  stats,
+  onPress,
+}: RouteProfileCardProps): ReactElement {
+  const formatter = useFormatter();
+  const today = useToday();
+  const { width } = useChartMetrics();
+  const { formatLength, formatHeight, formatCount } = formatter;
+  const history =
+    walks.length === 0
+      ? 'Not walked yet'
+      : `Walked ${formatCount(walks.length, 'time')} · last ${formatDate(walks[0].date, today)}`;
+
+  function renderHeightChange(
+    direction: SlopeDirection,
+    heightChangeM: number | null,
+  ): ReactElement {
+    return heightChangeM === null ? (
+      <AppText variant="bodyStrong">{formatHeight(null).text}</AppText>
+    ) : (
+      <HeightChange direction={direction} heightChangeM={heightChangeM} />
+    );
+  }
+
+  return (
+    <PressTarget
+      label={`${route.name}, ${history}, ${describeProfile(waypoints, stats, formatter)}`}
+      onPress={() => onPress(route.id)}
+      style={styles.card}
+    >
+      <Surface>
+        <View style={styles.heading}>
+          <AppText variant="section">{route.name}</AppText>
+          <AppText variant="secondary">{history}</AppText>
+        </View>
+        {stats.hasProfile ? (
+          <ProfileSilhouette
+            points={waypoints}
+            stats={stats}
+            width={width}
+            height={SILHOUETTE_HEIGHT}
+          />
+        ) : (
+          <ProfilePlaceholder isCompact />
+        )}
+        <View style={[styles.figures, LAYOUT.spread]}>
+          <CardFigure label="Length">
+            <AppText variant="bodyStrong">
+              {formatLength(stats.lengthM).text}
+            </AppText>
+          </CardFigure>
+          <CardFigure label="Ascent">
+            {renderHeightChange('ascent', stats.ascentM)}
+          </CardFigure>
+          <CardFigure label="Descent">
+            {renderHeightChange('descent', stats.descentM)}
+          </CardFigure>
+          <CardFigure label="High point">
+            <AppText variant="bodyStrong">
+              {formatHeight(stats.highM).text}
+            </AppText>
+          </CardFigure>
+        </View>
+      </Surface>
+    </PressTarget>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.md },
+  heading: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
+  figures: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+    rowGap: SPACING.sm,
+  },
+  halfWidth: { minWidth: '46%' },
+});

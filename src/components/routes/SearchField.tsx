@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
+import { AppTextInput } from '../common/AppTextInput';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { CloseIcon, SearchIcon } from '../common/icons';
+import { Surface } from '../common/Surface';
+
+interface SearchFieldProps {
+  query: string;
+  onChange(query: string): void;
+}
+
+export function SearchField({
+  query,
+  onChange,
+}: SearchFieldProps): ReactElement {
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Surface style={[styles.pill, isFocused && { borderColor: colors.ascent }]}>
+      <Icon glyph={SearchIcon} />
+      <AppTextInput
+        label="Search routes"
+        placeholder="Search routes"
+        value={query}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.input}
+      />
+      {query !== '' && (
+        <IconButton
+          label="Clear search"
+          glyph={CloseIcon}
+          color="onSurfaceMuted"
+          onPress={() => onChange('')}
+        />
+      )}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.button,
+    paddingLeft: SPACING.lg,
+  },
+  input: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LAYOUT } from '../../styles/layout';
+import { SPACING } from '../../styles/metrics';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { ShieldCheckIcon } from '../common/icons';
+import { Surface } from '../common/Surface';
+
+export function PrivacyStatement(): ReactElement {
+  return (
+    <Surface tint="ascentTint" style={styles.card}>
+      <Icon glyph={ShieldCheckIcon} color="ascent" size={22} />
+      <View style={[LAYOUT.fill, styles.text]}>
+        <AppText role="heading" variant="bodyStrong">
+          Your walks stay yours
+        </AppText>
+        <AppText variant="secondary">
+          Ridgebook never uses your location and never uses the network. It
+          collects nothing and shares nothing. Your phone's own backup may
+          include your walks.
+        </AppText>
+      </View>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.lg },
+  text: { gap: SPACING.xs },
+});

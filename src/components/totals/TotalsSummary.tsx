@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDate } from '../../domain/dates';
+import { MISSING_FIGURE, type Figure } from '../../domain/formatter';
+import type { Totals } from '../../domain/totals';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
+import { LAYOUT } from '../../styles/layout';
+import { SPACING } from '../../styles/metrics';
+import { FigureText } from '../common/FigureText';
+import { HeightChangeTiles } from '../common/HeightChangeTiles';
+import { FootprintsIcon, TrophyIcon, type LucideIcon } from '../common/icons';
+import { ReadableGroup } from '../common/ReadableGroup';
+import { RowContent } from '../common/RowContent';
+import { Surface } from '../common/Surface';
+import { HoursCard } from './HoursCard';
+
+interface FigureCardProps {
+  glyph: LucideIcon;
+  title: string;
+  details?: readonly string[];
+  figure: Figure;
+  onPress?(): void;
+}
+
+function FigureCard({
+  glyph,
+  title,
+  details = [],
+  figure,
+  onPress,
+}: FigureCardProps): ReactElement {
+  return (
+    <ReadableGroup
+      label={[`${title} ${figure.spoken}`, ...details].join(', ')}
+      onPress={onPress}
+    >
+      <Surface style={styles.card}>
+        <RowContent
+          glyph={glyph}
+          title={title}
+          subtitle={details.join('\n') || undefined}
+        >
+          <FigureText figure={figure} variant="figureMedium" />
+        </RowContent>
+      </Surface>
+    </ReadableGroup>
+  );
+}
+
+interface TotalsSummaryProps {
+  totals: Totals;
+  onOpenHours(): void;
+  onOpenRoute(routeId: string): void;
+}
+
+export function TotalsSummary({
+  totals,
+  onOpenHours,
+  onOpenRoute,
+}: TotalsSummaryProps): ReactElement {
+  const { formatLength, formatHeight } = useFormatter();
+  const today = useToday();
+  const walk = totals.biggestAscentWalk;
+  // Every walked route is ranked by duration.
+  const route = totals.durationByRoute.find(
+    entry => entry.route.id === walk?.routeId,
+  )?.route;
+  const biggestAscent =
+    walk && route
+      ? {
+          figure: formatHeight(walk.routeAscentM),
+          details: [route.name, formatDate(walk.date, today)],
+          onPress: () => onOpenRoute(route.id),
+        }
+      : { figure: MISSING_FIGURE, details: ['No climbs yet'] };
+
+  return (
+    <View style={LAYOUT.stack}>
+      <HoursCard sums={totals} onPress={onOpenHours} />
+      <FigureCard
+        glyph={FootprintsIcon}
+        title="Total distance"
+        figure={formatLength(totals.distanceM)}
+      />
+      <HeightChangeTiles
+        ascent={{ label: 'Total ascent', heightChangeM: totals.ascentM }}
+        descent={{ label: 'Total descent', heightChangeM: totals.descentM }}
+      />
+      <FigureCard
+        glyph={TrophyIcon}
+        title="Biggest single ascent"
+        {...biggestAscent}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.xs },
+});

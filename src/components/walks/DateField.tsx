@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { addDays, formatDateWithWeekday } from '../../domain/dates';
+import type { LocalDate } from '../../domain/entities';
+import { useToday } from '../../hooks/useToday';
+import { useServices } from '../../services/ServicesContext';
+import { LAYOUT } from '../../styles/layout';
+import { CONTROL_HEIGHT, SPACING } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { FieldFrame } from '../common/FieldFrame';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import {
+  CalendarIcon,
+  ChevronLeftIcon,
+  ChevronRightIcon,
+} from '../common/icons';
+import { PressTarget } from '../common/PressTarget';
+import { RevealOnMount } from '../common/RevealOnMount';
+
+interface DateFieldProps {
+  date: LocalDate;
+  error?: string;
+  isPickerOpen: boolean;
+  onOpenPicker(): void;
+  onClosePicker(): void;
+  onChange(date: LocalDate): void;
+}
+
+export function DateField({
+  date,
+  error,
+  isPickerOpen,
+  onOpenPicker,
+  onClosePicker,
+  onChange,
+}: DateFieldProps): ReactElement {
+  const { DatePicker } = useServices();
+  const { colors, colorScheme } = useTheme();
+  const today = useToday();
+  const dateText = formatDateWithWeekday(date, today);
+
+  return (
+    <View>
+      <FieldFrame label="Date" isActive={isPickerOpen} error={error}>
+        <IconButton
+          label="Previous day"
+          glyph={ChevronLeftIcon}
+          onPress={() => onChange(addDays(date, -1))}
+        />
+        <PressTarget
+          label={`Date, ${dateText}`}
+          aria-expanded={isPickerOpen}
+          onPress={isPickerOpen ? onClosePicker : onOpenPicker}
+          style={[styles.date, LAYOUT.centered]}
+        >
+          <Icon glyph={CalendarIcon} color="onSurface" size={18} />
+          <AppText style={[LAYOUT.shrink, LAYOUT.centeredText]}>
+            {dateText}
+          </AppText>
+        </PressTarget>
+        <IconButton
+          label="Next day"
+          glyph={ChevronRightIcon}
+          isDisabled={date > today}
+          onPress={() => onChange(addDays(date, 1))}
+        />
+      </FieldFrame>
+      {isPickerOpen && (
+        <RevealOnMount>
+          <DatePicker
+            date={date > today ? today : date}
+            maximumDate={today}
+            colorScheme={colorScheme}
+            accentColor={colors.ascent}
+            onSelect={onChange}
+            onDismiss={onClosePicker}
+          />
+        </RevealOnMount>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: {
+    flex: 1,
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+  },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Walk } from '../../domain/entities';
+import { isMarkedFastest, type WalkHistory } from '../../domain/walkHistory';
+import { getGroupPosition } from '../common/GroupedRow';
+import { SectionHeader } from '../common/SectionHeader';
+import { WalkRow } from './WalkRow';
+
+const MAX_ROW_COUNT = 3;
+
+interface RecentWalksProps {
+  walks: readonly Walk[];
+  history: WalkHistory;
+  onOpenWalk(walk: Walk): void;
+  onSeeAll(): void;
+}
+
+export function RecentWalks({
+  walks,
+  history,
+  onOpenWalk,
+  onSeeAll,
+}: RecentWalksProps): ReactElement {
+  const recentWalks = walks.slice(0, MAX_ROW_COUNT);
+  return (
+    <View>
+      <SectionHeader
+        title="Recent walks"
+        link={{ label: 'See all', onPress: onSeeAll }}
+      />
+      {recentWalks.map((walk, index) => (
+        <WalkRow
+          key={walk.id}
+          walk={walk}
+          isFastest={isMarkedFastest(walk, history)}
+          onPress={onOpenWalk}
+          {...getGroupPosition(index, recentWalks.length)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,113 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { padNumber } from '../../domain/dates';
+import { splitDuration } from '../../domain/durations';
+import { WEATHER_KINDS, type Weather } from '../../domain/entities';
+import { DURATION_RANGE_S } from '../../domain/limits';
+import type { WalkDraft, WalkErrors } from '../../domain/walkForm';
+import { EqualColumns } from '../common/EqualColumns';
+import { FieldError } from '../common/FieldError';
+import { PickerField, type PickerOption } from '../common/PickerField';
+import { TextField } from '../common/TextField';
+import { DateField } from './DateField';
+import { WEATHER_DISPLAY } from './weather';
+
+const MAX_HOURS = splitDuration(DURATION_RANGE_S.max).hours;
+const HOUR_OPTIONS = Array.from({ length: MAX_HOURS + 1 }, (_, value) => ({
+  value,
+  label: `${value} h`,
+}));
+const MINUTE_OPTIONS = Array.from({ length: 60 }, (_, value) => ({
+  value,
+  label: `${padNumber(value, 2)} min`,
+}));
+const WEATHER_OPTIONS: PickerOption<Weather | null>[] = [
+  { value: null, label: 'Choose' },
+  ...WEATHER_KINDS.map(value => ({ value, ...WEATHER_DISPLAY[value] })),
+];
+
+type PickerName = 'date' | 'duration' | 'weather';
+
+interface WalkInputsProps {
+  draft: WalkDraft;
+  errors: WalkErrors;
+  onChange(changes: Partial<WalkDraft>): void;
+}
+
+export function WalkInputs({
+  draft,
+  errors,
+  onChange,
+}: WalkInputsProps): ReactElement {
+  // One picker is open at a time: a calendar and three wheels do not fit a small screen.
+  const [openPicker, setOpenPicker] = useState<PickerName | null>(null);
+
+  function togglePicker(name: PickerName): void {
+    Keyboard.dismiss();
+    setOpenPicker(openPicker === name ? null : name);
+  }
+
+  const durationProps = {
+    isInvalid: errors.duration !== undefined,
+    isWheelOpen: openPicker === 'duration',
+    onToggleWheel: () => togglePicker('duration'),
+  };
+
+  return (
+    <>
+      <DateField
+        date={draft.date}
+        error={errors.date}
+        isPickerOpen={openPicker === 'date'}
+        onOpenPicker={() => togglePicker('date')}
+        onClosePicker={() => setOpenPicker(null)}
+        onChange={date => onChange({ date })}
+      />
+      <View>
+        <EqualColumns>
+          <PickerField
+            {...durationProps}
+            label="Hours"
+            options={HOUR_OPTIONS}
+            value={draft.hours}
+            onChange={hours => onChange({ hours })}
+          />
+          <PickerField
+            {...durationProps}
+            label="Minutes"
+            options={MINUTE_OPTIONS}
+            value={draft.minutes}
+            onChange={minutes => onChange({ minutes })}
+          />
+        </EqualColumns>
+        <FieldError message={errors.duration} />
+      </View>
+      <EqualColumns>
+        <PickerField
+          label="Weather"
+          options={WEATHER_OPTIONS}
+          value={draft.weather}
+          error={errors.weather}
+          isWheelOpen={openPicker === 'weather'}
+          onToggleWheel={() => togglePicker('weather')}
+          onChange={weather => onChange({ weather })}
+        />
+        <TextField
+          label="Weather note"
+          placeholder="Optional"
+          value={draft.weatherNote}
+          error={errors.weatherNote}
+          onChangeText={weatherNote => onChange({ weatherNote })}
+        />
+      </EqualColumns>
+      <TextField
+        label="Note"
+        placeholder="Optional"
+        multiline
+        value={draft.note}
+        error={errors.note}
+        onChangeText={note => onChange({ note })}
+      />
+    </>
+  );
+}

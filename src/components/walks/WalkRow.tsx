@@ -1,0 +1,82 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDate } from '../../domain/dates';
+import type { Walk } from '../../domain/entities';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
+import { LAYOUT } from '../../styles/layout';
+import { RADII, SPACING } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { GroupedRow, type GroupPosition } from '../common/GroupedRow';
+import { Icon } from '../common/Icon';
+import { TrophyIcon } from '../common/icons';
+import { PressTarget } from '../common/PressTarget';
+import { RowContent } from '../common/RowContent';
+import { WEATHER_DISPLAY } from './weather';
+
+interface WalkRowProps extends GroupPosition {
+  walk: Walk;
+  isFastest: boolean;
+  onPress(walk: Walk): void;
+}
+
+export const WalkRow = memo(function WalkRowView({
+  walk,
+  isFastest,
+  onPress,
+  ...position
+}: WalkRowProps): ReactElement {
+  const { colors } = useTheme();
+  const duration = useFormatter().formatWalkTime(walk.durationS);
+  const date = formatDate(walk.date, useToday());
+  const weather = WEATHER_DISPLAY[walk.weather];
+  const details = [weather.label, walk.weatherNote, walk.note].filter(Boolean);
+
+  return (
+    <GroupedRow {...position}>
+      <PressTarget
+        label={[
+          date,
+          duration.spoken,
+          ...(isFastest ? ['fastest'] : []),
+          ...details,
+        ].join(', ')}
+        onPress={() => onPress(walk)}
+      >
+        <RowContent
+          glyph={weather.glyph}
+          title={date}
+          subtitle={details.join(' · ')}
+          maxSubtitleLines={2}
+        >
+          <View style={LAYOUT.wrap}>
+            {isFastest && (
+              <View
+                style={[
+                  styles.badge,
+                  LAYOUT.inline,
+                  { backgroundColor: colors.ascentTint },
+                ]}
+              >
+                <Icon glyph={TrophyIcon} color="ascent" size={14} />
+                <AppText variant="captionStrong" color="ascent">
+                  Fastest
+                </AppText>
+              </View>
+            )}
+            <AppText variant="bodyStrong">{duration.text}</AppText>
+          </View>
+        </RowContent>
+      </PressTarget>
+    </GroupedRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  badge: {
+    borderRadius: RADII.chip,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 3,
+  },
+});

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { DraftProfile } from '../../domain/draftProfile';
+import type { Waypoint } from '../../domain/entities';
+import type { Formatter } from '../../domain/formatter';
+import { useChartMetrics } from '../../hooks/useChartLayout';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { LAYOUT } from '../../styles/layout';
+import { RADII, SPACING } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
+import { ProfileSilhouette } from '../charts/ProfileSilhouette';
+import { AppText } from '../common/AppText';
+import { HeightChange } from '../common/HeightChange';
+import { Surface } from '../common/Surface';
+
+/** Below this window height the profile is lower, to leave room for the fields above the keypad. */
+const TALL_WINDOW_HEIGHT = 700;
+
+function describePrevious(
+  waypoint: Waypoint | undefined,
+  form: 'text' | 'spoken',
+  { formatLength, formatHeight }: Formatter,
+): string {
+  if (waypoint === undefined) {
+    return 'First waypoint';
+  }
+  const parts = [
+    formatLength(waypoint.distanceM)[form],
+    formatHeight(waypoint.heightM)[form],
+    waypoint.label,
+  ];
+  return `After ${parts.filter(Boolean).join(form === 'text' ? ' · ' : ', ')}`;
+}
+
+export function DraftProfilePreview({
+  points,
+  stats,
+  draftIndex,
+  previousWaypoint,
+}: DraftProfile): ReactElement {
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const { width } = useChartMetrics();
+  const { windowHeight, fontScale } = useScreenLayout();
+  const height = windowHeight < TALL_WINDOW_HEIGHT ? 40 : 68;
+  const ascentM = stats.ascentM ?? 0;
+  const descentM = stats.descentM ?? 0;
+  const totals = `ascent ${formatter.formatHeight(ascentM).spoken}, descent ${formatter.formatHeight(descentM).spoken}`;
+
+  return (
+    <Surface
+      accessible
+      role="group"
+      aria-label={`${describePrevious(previousWaypoint, 'spoken', formatter)}. Route ${totals}`}
+      style={[styles.preview, { backgroundColor: colors.page }]}
+    >
+      <View style={[styles.heading, LAYOUT.spread]}>
+        <AppText
+          variant="caption"
+          numberOfLines={2}
+          style={[LAYOUT.grow, LAYOUT.shrink, { flexBasis: 84 * fontScale }]}
+        >
+          {describePrevious(previousWaypoint, 'text', formatter)}
+        </AppText>
+        <View style={LAYOUT.wrap}>
+          <HeightChange direction="ascent" heightChangeM={ascentM} isPill />
+          <HeightChange direction="descent" heightChangeM={descentM} isPill />
+        </View>
+      </View>
+      {points.length > 0 ? (
+        <ProfileSilhouette
+          points={points}
+          stats={stats}
+          width={width}
+          height={height}
+          draftIndex={draftIndex}
+        />
+      ) : (
+        <View style={[styles.hint, LAYOUT.centered, { minHeight: height }]}>
+          <AppText variant="secondary" style={LAYOUT.centeredText}>
+            The profile draws as you type
+          </AppText>
+        </View>
+      )}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { borderRadius: RADII.field },
+  heading: {
+    minHeight: 40,
+    alignContent: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
+  hint: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+});

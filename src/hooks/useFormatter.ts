@@ -1,0 +1,9 @@
+import type { Formatter } from '../domain/formatter';
+import { useServices } from '../services/ServicesContext';
+import { getFormatter } from '../store/selectors';
+import { useAppSelector } from './storeHooks';
+
+export function useFormatter(): Formatter {
+  const { locale } = useServices();
+  return useAppSelector(state => getFormatter(state.settings.units, locale));
+}

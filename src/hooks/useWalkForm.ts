@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import { toLocalDate } from '../domain/dates';
+import type { Walk, WalkFields } from '../domain/entities';
+import {
+  createWalkDraft,
+  findDateError,
+  parseWalkDraft,
+  toWalkDraft,
+  type WalkDraft,
+  type WalkErrors,
+} from '../domain/walkForm';
+import { useServices } from '../services/ServicesContext';
+import { readClock } from '../store/startupThunks';
+import { useAppDispatch } from './storeHooks';
+import { useToday } from './useToday';
+
+export interface WalkFormState {
+  draft: WalkDraft;
+  isChanged: boolean;
+  visibleErrors: WalkErrors;
+  changeDraft(changes: Partial<WalkDraft>): void;
+  /** Reads the clock. Returns the fields, or shows the errors and returns `undefined`. */
+  validateForm(): WalkFields | undefined;
+  /** Empties every field but the date. */
+  resetForm(): void;
+}
+
+export function useWalkForm(editedWalk?: Walk): WalkFormState {
+  const dispatch = useAppDispatch();
+  const { getCurrentTime } = useServices();
+  const today = useToday();
+  const [initialDraft, setInitialDraft] = useState(() =>
+    editedWalk
+      ? toWalkDraft(editedWalk)
+      : createWalkDraft(toLocalDate(getCurrentTime())),
+  );
+  const [draft, setDraft] = useState(initialDraft);
+  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const isDateChanged = draft.date !== initialDraft.date;
+
+  function validateForm(): WalkFields | undefined {
+    const { value } = parseWalkDraft(draft, dispatch(readClock()), editedWalk);
+    setAreErrorsVisible(value === undefined);
+    return value;
+  }
+
+  function resetForm(): void {
+    const emptyDraft = createWalkDraft(draft.date);
+    setInitialDraft(emptyDraft);
+    setDraft(emptyDraft);
+  }
+
+  return {
+    draft,
+    isChanged: !shallowEqual(draft, initialDraft),
+    // Stepping to a future date is reported at once; the other errors wait for Save.
+    visibleErrors: areErrorsVisible
+      ? (parseWalkDraft(draft, today, editedWalk).error ?? {})
+      : {
+          date: isDateChanged
+            ? findDateError(draft.date, today, editedWalk)
+            : undefined,
+        },
+    changeDraft: changes => setDraft(current => ({ ...current, ...changes })),
+    validateForm,
+    resetForm,
+  };
+}

@@ -1,0 +1,97 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/common/AppText';
+import { Icon } from '../components/common/Icon';
+import {
+  ChartColumnIcon,
+  MountainIcon,
+  SettingsIcon,
+  type LucideIcon,
+} from '../components/common/icons';
+import { PressTarget } from '../components/common/PressTarget';
+import { LAYOUT } from '../styles/layout';
+import { BORDER_WIDTH, SPACING } from '../styles/metrics';
+import { useTheme } from '../styles/theme';
+import type { TabParams } from './routeParams';
+
+const TAB_GLYPHS: Record<keyof TabParams, LucideIcon> = {
+  Routes: MountainIcon,
+  Totals: ChartColumnIcon,
+  Settings: SettingsIcon,
+};
+
+/** Unlike the default bar, its height grows with the text size. */
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          backgroundColor: colors.surface,
+          borderColor: colors.divider,
+          paddingBottom: insets.bottom,
+        },
+      ]}
+    >
+      {state.routes.map(({ key, name }, index) => {
+        const isSelected = index === state.index;
+        const color = isSelected ? 'ascent' : 'onSurfaceMuted';
+
+        function handlePress(): void {
+          // The event scrolls the open tab's list to its top.
+          navigation.emit({
+            type: 'tabPress',
+            target: key,
+            canPreventDefault: true,
+          });
+          navigation.navigate(name);
+        }
+
+        return (
+          <PressTarget
+            key={key}
+            role="tab"
+            label={name}
+            aria-selected={isSelected}
+            onPress={handlePress}
+            style={styles.tab}
+          >
+            <View
+              collapsable={false}
+              style={[
+                styles.indicator,
+                LAYOUT.centered,
+                isSelected && { backgroundColor: colors.ascentTint },
+              ]}
+            >
+              <Icon
+                glyph={TAB_GLYPHS[name as keyof TabParams]}
+                color={color}
+                size={22}
+              />
+            </View>
+            <AppText
+              variant={isSelected ? 'captionStrong' : 'caption'}
+              color={color}
+            >
+              {name}
+            </AppText>
+          </PressTarget>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: BORDER_WIDTH },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
+  indicator: { width: 60, height: 30, borderRadius: 15, overflow: 'hidden' },
+});

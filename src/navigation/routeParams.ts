@@ -1,0 +1,41 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Routes: undefined;
+  Totals: undefined;
+  Settings: undefined;
+};
+
+type RouteIdParam = { routeId: string };
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  RouteDetail: RouteIdParam;
+  Slopes: RouteIdParam;
+  AllWaypoints: RouteIdParam;
+  WalkHistory: RouteIdParam;
+  ReviewWalks: RouteIdParam;
+  WalkingHours: undefined;
+  DatabaseError: undefined;
+
+  NewRoute: undefined;
+  EditRoute: RouteIdParam & { field: 'name' | 'notes' };
+  RouteMenu: RouteIdParam;
+  DeleteRoute: RouteIdParam;
+  /** Without `waypointId` or `walkId`, the sheet adds a new one. */
+  WaypointEditor: RouteIdParam & { waypointId?: string };
+  WalkEditor: RouteIdParam & { walkId?: string };
+  Restore: undefined;
+  DeleteAllData: undefined;
+  StartOver: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> =
+  NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

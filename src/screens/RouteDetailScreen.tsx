@@ -1,0 +1,135 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { InteractiveProfile } from '../components/charts/InteractiveProfile';
+import { ProfilePlaceholder } from '../components/charts/ProfilePlaceholder';
+import { Button } from '../components/common/Button';
+import { EqualColumns } from '../components/common/EqualColumns';
+import { IconButton } from '../components/common/IconButton';
+import {
+  EllipsisIcon,
+  FootprintsIcon,
+  PlusIcon,
+} from '../components/common/icons';
+import { Notice } from '../components/common/Notice';
+import { Screen } from '../components/common/Screen';
+import { SectionHeader } from '../components/common/SectionHeader';
+import { StackHeader } from '../components/common/StackHeader';
+import { Surface } from '../components/common/Surface';
+import { RouteFigures } from '../components/routes/RouteFigures';
+import { RouteNotes } from '../components/routes/RouteNotes';
+import { HistoryStrip } from '../components/walks/HistoryStrip';
+import { RecentWalks } from '../components/walks/RecentWalks';
+import { WaypointSection } from '../components/waypoints/WaypointSection';
+import { findOutdatedWalks } from '../domain/walkHistory';
+import { useRouteRecord } from '../hooks/useRouteRecord';
+import { useScreenLayout } from '../hooks/useScreenLayout';
+import { useWaypointActions } from '../hooks/useWaypointActions';
+import type { ScreenProps } from '../navigation/routeParams';
+import { getProfileStats, getSlopes, getWalkHistory } from '../store/selectors';
+import { LAYOUT } from '../styles/layout';
+
+export function RouteDetailScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'RouteDetail'>): ReactElement {
+  const { routeId } = params;
+  const { route, waypoints, walks } = useRouteRecord(routeId);
+  const waypointActions = useWaypointActions();
+  const { isNarrow } = useScreenLayout();
+  const stats = getProfileStats(waypoints);
+  const history = getWalkHistory(walks);
+  const addWaypoint = (): void =>
+    navigation.navigate('WaypointEditor', { routeId });
+  const reviewLink = {
+    label: 'Review',
+    onPress: () => navigation.navigate('ReviewWalks', { routeId }),
+  };
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={route.name}
+          action={
+            <IconButton
+              label="Route menu"
+              glyph={EllipsisIcon}
+              onPress={() => navigation.navigate('RouteMenu', { routeId })}
+            />
+          }
+        />
+      }
+      footer={
+        <EqualColumns>
+          <Button
+            label="Add waypoint"
+            variant="secondary"
+            glyph={isNarrow ? undefined : PlusIcon}
+            onPress={addWaypoint}
+          />
+          <Button
+            label="Log walk"
+            glyph={isNarrow ? undefined : FootprintsIcon}
+            onPress={() => navigation.navigate('WalkEditor', { routeId })}
+          />
+        </EqualColumns>
+      }
+    >
+      <ScrollView contentContainerStyle={LAYOUT.screenContent}>
+        <View style={LAYOUT.stack}>
+          {stats.hasProfile ? (
+            <InteractiveProfile waypoints={waypoints} stats={stats} />
+          ) : (
+            <Surface>
+              <ProfilePlaceholder />
+            </Surface>
+          )}
+          <RouteFigures
+            stats={stats}
+            slopes={getSlopes(waypoints)}
+            onOpenSlopes={() => navigation.navigate('Slopes', { routeId })}
+          />
+        </View>
+
+        <SectionHeader title="History" />
+        <View style={LAYOUT.stack}>
+          <HistoryStrip history={history} />
+          {findOutdatedWalks(walks, stats).length > 0 && (
+            <Notice
+              message="Route changed since some walks were logged"
+              link={stats.hasProfile ? reviewLink : undefined}
+            />
+          )}
+        </View>
+
+        {route.notes !== null && (
+          <RouteNotes
+            notes={route.notes}
+            onEdit={() =>
+              navigation.navigate('EditRoute', { routeId, field: 'notes' })
+            }
+          />
+        )}
+
+        <WaypointSection
+          waypoints={waypoints}
+          stats={stats}
+          actions={waypointActions}
+          onAdd={addWaypoint}
+          onShowAll={() => navigation.navigate('AllWaypoints', { routeId })}
+        />
+
+        {history !== null && (
+          <RecentWalks
+            walks={walks}
+            history={history}
+            onOpenWalk={walk =>
+              navigation.navigate('WalkEditor', { routeId, walkId: walk.id })
+            }
+            onSeeAll={() => navigation.navigate('WalkHistory', { routeId })}
+          />
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}

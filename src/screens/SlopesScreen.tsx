@@ -1,0 +1,95 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProfileChart } from '../components/charts/ProfileChart';
+import { AppText } from '../components/common/AppText';
+import { getGroupPosition } from '../components/common/GroupedRow';
+import { HeightChangeTiles } from '../components/common/HeightChangeTiles';
+import { Screen } from '../components/common/Screen';
+import { StackHeader } from '../components/common/StackHeader';
+import { Surface } from '../components/common/Surface';
+import { VirtualList } from '../components/common/VirtualList';
+import { SlopeRow } from '../components/routes/SlopeRow';
+import { describeProfile } from '../domain/profileText';
+import { summarizeSlopes, type Slope } from '../domain/slopes';
+import { useProfileChartLayout } from '../hooks/useChartLayout';
+import { useFormatter } from '../hooks/useFormatter';
+import { useRouteRecord } from '../hooks/useRouteRecord';
+import type { ScreenProps } from '../navigation/routeParams';
+import { getProfileStats, getSlopes } from '../store/selectors';
+import { LAYOUT } from '../styles/layout';
+import { SCREEN_MARGIN, SPACING } from '../styles/metrics';
+
+const CHART_HEIGHT = 184;
+
+/** "Ascent and descent". The chart stays pinned, so that any row's highlight is in view. */
+export function SlopesScreen({
+  route: { params },
+}: ScreenProps<'Slopes'>): ReactElement {
+  const formatter = useFormatter();
+  const { waypoints } = useRouteRecord(params.routeId);
+  const stats = getProfileStats(waypoints);
+  const slopes = getSlopes(waypoints);
+  const layout = useProfileChartLayout(stats, CHART_HEIGHT);
+  const { ascent, descent } = summarizeSlopes(slopes);
+  const maxHeightChangeM = Math.max(
+    ascent.maxHeightChangeM,
+    descent.maxHeightChangeM,
+  );
+
+  const [tappedSlope, setTappedSlope] = useState<Slope | undefined>();
+  // An Undo can change the waypoints while this screen is open.
+  const selectedSlope = slopes.find(slope => slope === tappedSlope);
+  const toggleSlope = useCallback(
+    (slope: Slope) =>
+      setTappedSlope(current => (current === slope ? undefined : slope)),
+    [],
+  );
+
+  return (
+    <Screen header={<StackHeader title="Ascent and descent" />}>
+      <Surface
+        accessible
+        role="img"
+        aria-label={`Profile: ${describeProfile(waypoints, stats, formatter)}`}
+        style={styles.chart}
+      >
+        <ProfileChart
+          points={waypoints}
+          stats={stats}
+          layout={layout}
+          highlightedSlope={selectedSlope}
+        />
+      </Surface>
+      <VirtualList
+        data={slopes}
+        keyExtractor={slope => String(slope.startIndex)}
+        ListHeaderComponent={
+          <View style={[LAYOUT.stack, styles.listHeader]}>
+            <HeightChangeTiles
+              ascent={{ label: 'Ascent', heightChangeM: stats.ascentM }}
+              descent={{ label: 'Descent', heightChangeM: stats.descentM }}
+            />
+            <AppText variant="secondary">
+              Every climb counts. Going down never takes away from going up.
+            </AppText>
+          </View>
+        }
+        renderItem={({ item, index }) => (
+          <SlopeRow
+            slope={item}
+            points={waypoints}
+            maxHeightChangeM={maxHeightChangeM}
+            isSelected={item === selectedSlope}
+            onPress={toggleSlope}
+            {...getGroupPosition(index, slopes.length)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { marginHorizontal: SCREEN_MARGIN, marginBottom: SPACING.md },
+  listHeader: { paddingBottom: SPACING.md },
+});

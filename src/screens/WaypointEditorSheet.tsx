@@ -1,0 +1,124 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  View,
+  type TextInput,
+} from 'react-native';
+import { Button } from '../components/common/Button';
+import { LinkButton } from '../components/common/LinkButton';
+import { Sheet } from '../components/common/Sheet';
+import { DraftProfilePreview } from '../components/waypoints/DraftProfilePreview';
+import { WaypointInputs } from '../components/waypoints/WaypointInputs';
+import { createDraftProfile } from '../domain/draftProfile';
+import { useAppDispatch } from '../hooks/storeHooks';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useEditedRow } from '../hooks/useEditedRow';
+import { useExclusiveTask } from '../hooks/useExclusiveTask';
+import { useRouteRecord } from '../hooks/useRouteRecord';
+import { useWaypointForm } from '../hooks/useWaypointForm';
+import type { ScreenProps } from '../navigation/routeParams';
+import { orderWarningDismissed } from '../store/toastSlice';
+import {
+  insertWaypoint,
+  removeWaypoint,
+  saveWaypoint,
+} from '../store/waypointThunks';
+import { LAYOUT } from '../styles/layout';
+import { SPACING } from '../styles/metrics';
+
+export function WaypointEditorSheet({
+  route: { params },
+}: ScreenProps<'WaypointEditor'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const { waypoints } = useRouteRecord(params.routeId);
+  const editedWaypoint = useEditedRow(waypoints, params.waypointId);
+  const form = useWaypointForm(waypoints, editedWaypoint);
+  const guard = useDiscardGuard(form.isChanged);
+  const { runTask } = useExclusiveTask();
+  const distanceRef = useRef<TextInput>(null);
+
+  // The warning's "Edit distance" must not retarget a sheet that is already open.
+  useEffect(() => {
+    dispatch(orderWarningDismissed());
+  }, [dispatch]);
+
+  function submitForm(onSaved: () => void): void {
+    runTask(async () => {
+      const fields = form.validateForm();
+      if (fields === undefined) {
+        return;
+      }
+      const write = editedWaypoint
+        ? saveWaypoint({ ...editedWaypoint, ...fields })
+        : insertWaypoint(params.routeId, fields);
+      if (await dispatch(write)) {
+        onSaved();
+      }
+    });
+  }
+
+  const saveAndClose = (): void => submitForm(guard.leaveSheet);
+  const saveAndAddNext = (): void =>
+    submitForm(() => {
+      form.resetForm();
+      distanceRef.current?.focus();
+      AccessibilityInfo.announceForAccessibility('Waypoint saved');
+    });
+
+  async function removeAndClose(): Promise<void> {
+    if (editedWaypoint && (await dispatch(removeWaypoint(editedWaypoint)))) {
+      guard.leaveSheet();
+    }
+  }
+
+  const footer = editedWaypoint ? (
+    <>
+      <Button label="Save" onPress={saveAndClose} />
+      <LinkButton
+        label="Delete waypoint"
+        color="danger"
+        onPress={() => runTask(removeAndClose)}
+      />
+    </>
+  ) : (
+    <View style={styles.buttons}>
+      <Button
+        label="Save"
+        variant="secondary"
+        onPress={saveAndClose}
+        style={LAYOUT.grow}
+      />
+      <Button
+        label="Save and add next"
+        onPress={saveAndAddNext}
+        style={[LAYOUT.grow, LAYOUT.shrink]}
+      />
+    </View>
+  );
+
+  return (
+    <Sheet
+      title={editedWaypoint ? 'Edit waypoint' : 'Add waypoint'}
+      guard={guard}
+      footer={footer}
+    >
+      <DraftProfilePreview
+        {...createDraftProfile(form.otherWaypoints, {
+          distanceM: form.distance.result.value,
+          heightM: form.height.result.value,
+        })}
+      />
+      <WaypointInputs
+        form={form}
+        distanceRef={distanceRef}
+        focusedField={waypoints.length === 0 ? 'height' : 'distance'}
+        onSubmit={editedWaypoint ? saveAndClose : saveAndAddNext}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.md },
+});

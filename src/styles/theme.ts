@@ -1,0 +1,20 @@
+import { createContext, useContext } from 'react';
+import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './colors';
+
+export type ColorScheme = 'light' | 'dark';
+
+export interface Theme {
+  colorScheme: ColorScheme;
+  colors: ThemeColors;
+}
+
+export const THEMES: Record<ColorScheme, Theme> = {
+  light: { colorScheme: 'light', colors: LIGHT_COLORS },
+  dark: { colorScheme: 'dark', colors: DARK_COLORS },
+};
+
+export const ThemeContext = createContext(THEMES.light);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
