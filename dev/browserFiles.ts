@@ -1,0 +1,62 @@
+import type { FileService } from '../src/services/AppServices';
+import type { PreviewOptions } from './previewOptions';
+
+function downloadFile(file: File): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(file);
+  link.download = file.name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+function chooseFile(): Promise<File | undefined> {
+  const input = document.createElement('input');
+  input.type = 'file';
+  return new Promise(resolve => {
+    input.onchange = () => resolve(input.files?.[0]);
+    input.oncancel = () => resolve(undefined);
+    input.click();
+  });
+}
+
+/** Sharing downloads the export; picking uses the browser's file input. */
+export function createBrowserFiles(
+  { fail }: PreviewOptions,
+  getCurrentTime: () => Date,
+): FileService {
+  const cachedFiles = new Map<string, File>();
+  return {
+    async writeExport(fileName, text) {
+      cachedFiles.set(
+        fileName,
+        new File([text], fileName, {
+          type: 'application/json',
+          lastModified: getCurrentTime().getTime(),
+        }),
+      );
+    },
+    async shareExport(fileName) {
+      if (fail === 'export') {
+        throw new Error('Share failure requested by fail=export');
+      }
+      downloadFile(cachedFiles.get(fileName)!);
+    },
+    async deleteExport(fileName) {
+      cachedFiles.delete(fileName);
+    },
+    listExports: async () =>
+      Array.from(cachedFiles.values(), file => ({
+        fileName: file.name,
+        modifiedAt: new Date(file.lastModified),
+      })),
+    async pickTextFile(maxSizeBytes) {
+      const file = await chooseFile();
+      if (file === undefined) {
+        return { status: 'cancelled' };
+      }
+      return file.size > maxSizeBytes
+        ? { status: 'tooLarge', fileName: file.name }
+        : { status: 'read', fileName: file.name, text: await file.text() };
+    },
+  };
+}
