@@ -1,0 +1,43 @@
+import { act, renderAsync, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { Dimensions } from 'react-native';
+import { App } from '../../src/App';
+import {
+  createScreenServices,
+  type ScreenServiceOptions,
+  type ScreenServices,
+} from './screenServices';
+
+const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+/** Covers FlashList's first layout and a row's slide, and is far shorter than a toast. */
+const SETTLE_DURATION_MS = 250;
+
+/** Called once for each React commit. */
+export const onCommit = jest.fn();
+
+export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function launchApp(services: ScreenServices) {
+  Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
+  await renderAsync(
+    <Profiler id="app" onRender={onCommit}>
+      <App services={services} />
+    </Profiler>,
+  );
+  await advanceTime();
+}
+
+/** Launches the whole app on stand-in services, and returns them. */
+export async function renderApp(options?: ScreenServiceOptions) {
+  const services = createScreenServices(options);
+  await launchApp(services);
+  return services;
+}
+
+/** Quits and launches again with what `services` has stored. */
+export async function relaunchApp(services: ScreenServices) {
+  await screen.unmountAsync();
+  await launchApp(services);
+}
