@@ -125,7 +125,7 @@ export function createFormatter(
       ),
     formatCount: (count, noun) => formatCount(count, noun, separators),
     formatTick: value =>
-      formatShortestDecimal(Math.round(value * 1e4), 4, separators),
+      formatShortestDecimal(Math.round(value * 1e6), 6, separators),
   };
 }
 

@@ -31,8 +31,9 @@ export function getMonthPage(
   const walkedMonths = Array.from(sumsByMonth.keys());
   return {
     months,
-    hasEarlierPage: walkedMonths.some(month => month < firstMonth),
-    // A walk can lie after `currentMonth` once the phone's clock or time zone has moved back.
+    // A walk can lie after `currentMonth`, on a negative page, once the clock or time zone has moved back.
+    hasEarlierPage:
+      pageIndex < 0 || walkedMonths.some(month => month < firstMonth),
     hasLaterPage:
       pageIndex > 0 || walkedMonths.some(month => month > lastMonth),
   };

@@ -128,10 +128,16 @@ function parseDistance(
       error: `A route can have up to ${formatCount(MAX_WAYPOINTS_PER_ROUTE, 'waypoint', separators)}`,
     };
   }
-  if (hasDistanceCollision(otherWaypoints, distanceM, distanceUnit)) {
-    return { error: 'A waypoint already exists at this distance' };
-  }
-  return checkRange(distanceM, DISTANCE_RANGE_M, distanceUnit, separators);
+  const result = checkRange(
+    distanceM,
+    DISTANCE_RANGE_M,
+    distanceUnit,
+    separators,
+  );
+  return result.error === undefined &&
+    hasDistanceCollision(otherWaypoints, distanceM, distanceUnit)
+    ? { error: 'A waypoint already exists at this distance' }
+    : result;
 }
 
 function parseHeight(
