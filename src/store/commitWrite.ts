@@ -16,7 +16,7 @@ export type WriteThunk = AppThunk<Promise<boolean>>;
  */
 export function commitWrite(
   write: (repository: Repository) => Promise<void>,
-  committedAction: UnknownAction,
+  committedAction: UnknownAction | AppThunk,
   retryAction?: UndoAction,
 ): WriteThunk {
   return async (dispatch, getState, { repository }) => {

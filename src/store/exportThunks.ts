@@ -41,13 +41,12 @@ export function deleteExpiredExports(): AppThunk<Promise<void>> {
     _getState,
     { services: { files, getCurrentTime } },
   ) => {
-    for (const { fileName, modifiedAt } of await files.listExports()) {
-      if (
-        getCurrentTime().getTime() - modifiedAt.getTime() >=
-        EXPORT_RETENTION_MS
-      ) {
-        await files.deleteExport(fileName);
-      }
-    }
+    const expiryTimeMs = getCurrentTime().getTime() - EXPORT_RETENTION_MS;
+    const expiredExports = (await files.listExports()).filter(
+      ({ modifiedAt }) => modifiedAt.getTime() <= expiryTimeMs,
+    );
+    await Promise.all(
+      expiredExports.map(({ fileName }) => files.deleteExport(fileName)),
+    );
   };
 }

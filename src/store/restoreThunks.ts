@@ -1,3 +1,4 @@
+import type { DataSet } from '../domain/entities';
 import { parseExport } from '../domain/exportFile';
 import { MAX_EXPORT_MEGABYTES } from '../domain/limits';
 import { planRestore } from '../domain/restorePlan';
@@ -8,7 +9,7 @@ import { recordsLoaded } from './recordsSlice';
 import { restoreFileRead, type RestorePreview } from './restoreSlice';
 import { saveSettings } from './settingsThunks';
 import type { AppThunk, RootState } from './store';
-import { showSuccess, toastDismissed } from './toastSlice';
+import { showSuccess, showWarning, toastDismissed } from './toastSlice';
 
 const MAX_EXPORT_BYTES = MAX_EXPORT_MEGABYTES * 1024 * 1024;
 
@@ -65,26 +66,39 @@ export function pickRestoreFile(): AppThunk<Promise<boolean>> {
   };
 }
 
-export function applyRestore({
-  additions,
-  settings,
-}: RestorePreview): WriteThunk {
-  return async (dispatch, getState) => {
+/** Reads the store after the commit, so that it includes every write that was queued earlier. */
+function mergeAdditions(additions: DataSet): AppThunk {
+  return (dispatch, getState) => {
     const stored = toDataSet(getState().records);
     const records = groupByRoute({
       routes: [...stored.routes, ...additions.routes],
       waypoints: [...stored.waypoints, ...additions.waypoints],
       walks: [...stored.walks, ...additions.walks],
     });
+    dispatch(recordsLoaded(records));
+  };
+}
+
+export function applyRestore({
+  additions,
+  settings,
+}: RestorePreview): WriteThunk {
+  return async dispatch => {
     const isCommitted = await dispatch(
       commitWrite(
         repository => repository.insertDataSet(additions),
-        recordsLoaded(records),
+        mergeAdditions(additions),
       ),
     );
     if (isCommitted) {
-      dispatch(showSuccess('Your export has been restored'));
-      await dispatch(saveSettings(settings ?? {}));
+      const areSettingsSaved = await dispatch(saveSettings(settings ?? {}));
+      dispatch(
+        areSettingsSaved
+          ? showSuccess('Your export has been restored')
+          : showWarning(
+              "Your routes and walks have been restored, but your settings couldn't be",
+            ),
+      );
     }
     return isCommitted;
   };

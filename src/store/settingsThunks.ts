@@ -4,7 +4,7 @@ import {
   SETTING_KEYS,
   type Settings,
 } from '../domain/settings';
-import { WRITE_FAILURE_MESSAGE } from './commitWrite';
+import { WRITE_FAILURE_MESSAGE, type WriteThunk } from './commitWrite';
 import { settingsLoaded } from './sessionSlice';
 import { settingsChanged } from './settingsSlice';
 import type { AppThunk } from './store';
@@ -34,17 +34,17 @@ export function loadSettings(): AppThunk<Promise<void>> {
   };
 }
 
-export function saveSettings(
-  changes: Partial<Settings>,
-): AppThunk<Promise<void>> {
+export function saveSettings(changes: Partial<Settings>): WriteThunk {
   return async (dispatch, _getState, { services }) => {
     try {
       for (const [key, value] of Object.entries(changes)) {
         await services.settingsStorage.setItem(key, value);
         dispatch(settingsChanged({ [key]: value }));
       }
+      return true;
     } catch {
       dispatch(showWarning(WRITE_FAILURE_MESSAGE));
+      return false;
     }
   };
 }
