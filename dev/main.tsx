@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
+import { MAX_HEADING_FONT_SCALE } from '../src/styles/typography';
 import { parsePreviewOptions } from './previewOptions';
 import { createPreviewServices } from './previewServices';
 
@@ -14,9 +15,11 @@ function showWideLayout(root: HTMLElement): void {
 
 function showApp(root: HTMLElement): void {
   const options = parsePreviewOptions(location.search);
-  document.documentElement.style.setProperty(
-    'text-size-adjust',
-    `${options.fontScale * 100}%`,
+  const { style } = document.documentElement;
+  style.setProperty('--text-scale', `${options.fontScale * 100}%`);
+  style.setProperty(
+    '--heading-scale',
+    `${Math.min(options.fontScale, MAX_HEADING_FONT_SCALE) * 100}%`,
   );
   createRoot(root).render(<App services={createPreviewServices(options)} />);
 }

@@ -19,7 +19,7 @@ body,
 body,
 svg text {
   font-family:
-    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif;
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif !important;
 }
 input,
 textarea {
@@ -27,6 +27,14 @@ textarea {
 }
 * {
   scrollbar-width: none;
+}
+
+/* Stands in for the system text size, and for the maxFontSizeMultiplier of headings. */
+html {
+  text-size-adjust: var(--text-scale);
+}
+[role='heading'] {
+  text-size-adjust: var(--heading-scale);
 }
 
 .date-picker {

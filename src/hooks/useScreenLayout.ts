@@ -8,6 +8,8 @@ export interface ScreenLayout {
   contentWidth: number;
   windowHeight: number;
   fontScale: number;
+  /** A small phone: a sheet has little room above the keyboard. */
+  isShort: boolean;
   /** A small phone, or enlarged text: rows cannot hold three columns. */
   isNarrow: boolean;
   /** Much enlarged text: controls go one below the other. */
@@ -24,6 +26,7 @@ export function useScreenLayout(): ScreenLayout {
     contentWidth,
     windowHeight: height,
     fontScale,
+    isShort: height < 700,
     isNarrow: relativeWidth < 325,
     isStacked: relativeWidth < 270,
   };

@@ -1,26 +1,51 @@
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/common/Button';
+import { FieldError } from '../components/common/FieldError';
 import { getGroupPosition } from '../components/common/GroupedRow';
 import { PlusIcon } from '../components/common/icons';
 import { Screen } from '../components/common/Screen';
+import { SearchField } from '../components/common/SearchField';
 import { StackHeader } from '../components/common/StackHeader';
 import { VirtualList } from '../components/common/VirtualList';
 import { RaisedRowProvider, RowCell } from '../components/waypoints/RaisedRow';
 import { WaypointRow } from '../components/waypoints/WaypointRow';
+import type { Waypoint } from '../domain/entities';
+import { parseLength } from '../domain/lengthInput';
+import { findInsertionIndex } from '../domain/profile';
 import { useFormatter } from '../hooks/useFormatter';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import { useWaypointActions } from '../hooks/useWaypointActions';
 import type { ScreenProps } from '../navigation/routeParams';
 import { getProfileStats } from '../store/selectors';
+import { SCREEN_MARGIN, SPACING } from '../styles/metrics';
 
 export function AllWaypointsScreen({
   navigation,
   route: { params },
 }: ScreenProps<'AllWaypoints'>): ReactElement {
   const { route, waypoints } = useRouteRecord(params.routeId);
-  const { formatCount } = useFormatter();
+  const { formatCount, distanceUnit } = useFormatter();
   const actions = useWaypointActions();
   const stats = getProfileStats(waypoints);
+  const listRef = useRef<FlashListRef<Waypoint>>(null);
+  const [distanceText, setDistanceText] = useState('');
+  const distanceError = /\d/.test(distanceText)
+    ? parseLength(distanceText, distanceUnit, '').error
+    : undefined;
+
+  function scrollToDistance(text: string): void {
+    setDistanceText(text);
+    const distanceM = parseLength(text, distanceUnit, '').value;
+    if (distanceM !== undefined) {
+      const index = Math.min(
+        findInsertionIndex(waypoints, distanceM),
+        waypoints.length - 1,
+      );
+      listRef.current?.scrollToIndex({ index, animated: false });
+    }
+  }
 
   return (
     <Screen
@@ -40,8 +65,19 @@ export function AllWaypointsScreen({
         />
       }
     >
+      <View style={styles.search}>
+        <SearchField
+          label={`Go to distance (${distanceUnit.symbol})`}
+          keyboardType="decimal-pad"
+          query={distanceText}
+          onChange={scrollToDistance}
+        />
+        <FieldError message={distanceError} />
+      </View>
       <RaisedRowProvider>
         <VirtualList
+          ref={listRef}
+          keyboardDismissMode="on-drag"
           data={waypoints}
           keyExtractor={waypoint => waypoint.id}
           CellRendererComponent={RowCell}
@@ -59,3 +95,7 @@ export function AllWaypointsScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
+});

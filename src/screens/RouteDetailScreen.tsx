@@ -2,19 +2,14 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { InteractiveProfile } from '../components/charts/InteractiveProfile';
 import { ProfilePlaceholder } from '../components/charts/ProfilePlaceholder';
-import { Button } from '../components/common/Button';
-import { EqualColumns } from '../components/common/EqualColumns';
 import { IconButton } from '../components/common/IconButton';
-import {
-  EllipsisIcon,
-  FootprintsIcon,
-  PlusIcon,
-} from '../components/common/icons';
+import { EllipsisIcon } from '../components/common/icons';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { SectionHeader } from '../components/common/SectionHeader';
 import { StackHeader } from '../components/common/StackHeader';
 import { Surface } from '../components/common/Surface';
+import { RouteActions } from '../components/routes/RouteActions';
 import { RouteFigures } from '../components/routes/RouteFigures';
 import { RouteNotes } from '../components/routes/RouteNotes';
 import { HistoryStrip } from '../components/walks/HistoryStrip';
@@ -22,7 +17,6 @@ import { RecentWalks } from '../components/walks/RecentWalks';
 import { WaypointSection } from '../components/waypoints/WaypointSection';
 import { findOutdatedWalks } from '../domain/walkHistory';
 import { useRouteRecord } from '../hooks/useRouteRecord';
-import { useScreenLayout } from '../hooks/useScreenLayout';
 import { useWaypointActions } from '../hooks/useWaypointActions';
 import type { ScreenProps } from '../navigation/routeParams';
 import { getProfileStats, getSlopes, getWalkHistory } from '../store/selectors';
@@ -35,7 +29,6 @@ export function RouteDetailScreen({
   const { routeId } = params;
   const { route, waypoints, walks } = useRouteRecord(routeId);
   const waypointActions = useWaypointActions();
-  const { isNarrow } = useScreenLayout();
   const stats = getProfileStats(waypoints);
   const history = getWalkHistory(walks);
   const addWaypoint = (): void =>
@@ -60,19 +53,10 @@ export function RouteDetailScreen({
         />
       }
       footer={
-        <EqualColumns>
-          <Button
-            label="Add waypoint"
-            variant="secondary"
-            glyph={isNarrow ? undefined : PlusIcon}
-            onPress={addWaypoint}
-          />
-          <Button
-            label="Log walk"
-            glyph={isNarrow ? undefined : FootprintsIcon}
-            onPress={() => navigation.navigate('WalkEditor', { routeId })}
-          />
-        </EqualColumns>
+        <RouteActions
+          onAddWaypoint={addWaypoint}
+          onLogWalk={() => navigation.navigate('WalkEditor', { routeId })}
+        />
       }
     >
       <ScrollView contentContainerStyle={LAYOUT.screenContent}>

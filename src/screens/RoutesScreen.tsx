@@ -15,6 +15,7 @@ import { EmptyMessage } from '../components/common/EmptyMessage';
 import { PlusIcon } from '../components/common/icons';
 import { RidgeIllustration } from '../components/common/illustrations';
 import { Screen } from '../components/common/Screen';
+import { SearchField } from '../components/common/SearchField';
 import { TabTitle } from '../components/common/TabTitle';
 import { VirtualList } from '../components/common/VirtualList';
 import {
@@ -22,7 +23,7 @@ import {
   NewRouteButton,
 } from '../components/routes/NewRouteButton';
 import { RouteProfileCard } from '../components/routes/RouteProfileCard';
-import { SearchField } from '../components/routes/SearchField';
+
 import { searchRoutes } from '../domain/routeOrder';
 import type { RouteRecord } from '../domain/routeRecord';
 import type { RouteSort } from '../domain/settings';
@@ -80,7 +81,7 @@ function RouteBrowser(): ReactElement {
   return (
     <>
       <View style={styles.controls}>
-        <SearchField query={query} onChange={setQuery} />
+        <SearchField label="Search routes" query={query} onChange={setQuery} />
         <ChipGroup
           label="Sort by"
           options={SORT_OPTIONS}

@@ -58,29 +58,27 @@ export function WalkEditorSheet({
     }
   }
 
-  const footer = (
-    <>
-      <Button label="Save" onPress={() => submitForm(guard.leaveSheet)} />
-      {editedWalk ? (
-        <LinkButton
-          label="Delete walk"
-          color="danger"
-          onPress={() => runTask(removeAndClose)}
-        />
-      ) : (
-        <LinkButton
-          label="Save and log another"
-          onPress={() => submitForm(startAnotherWalk)}
-        />
-      )}
-    </>
+  const secondaryAction = editedWalk ? (
+    <LinkButton
+      label="Delete walk"
+      color="danger"
+      onPress={() => runTask(removeAndClose)}
+    />
+  ) : (
+    <LinkButton
+      label="Save and log another"
+      onPress={() => submitForm(startAnotherWalk)}
+    />
   );
 
   return (
     <Sheet
       title={editedWalk ? 'Edit walk' : 'Log walk'}
       guard={guard}
-      footer={footer}
+      footer={
+        <Button label="Save" onPress={() => submitForm(guard.leaveSheet)} />
+      }
+      secondaryAction={secondaryAction}
     >
       <SnapshotSummary
         routeName={route.name}

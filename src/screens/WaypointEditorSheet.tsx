@@ -1,10 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  View,
-  type TextInput,
-} from 'react-native';
+import { AccessibilityInfo, View, type TextInput } from 'react-native';
 import { Button } from '../components/common/Button';
 import { LinkButton } from '../components/common/LinkButton';
 import { Sheet } from '../components/common/Sheet';
@@ -16,6 +11,7 @@ import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useEditedRow } from '../hooks/useEditedRow';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';
 import { useRouteRecord } from '../hooks/useRouteRecord';
+import { useScreenLayout } from '../hooks/useScreenLayout';
 import { useWaypointForm } from '../hooks/useWaypointForm';
 import type { ScreenProps } from '../navigation/routeParams';
 import { orderWarningDismissed } from '../store/toastSlice';
@@ -25,7 +21,6 @@ import {
   saveWaypoint,
 } from '../store/waypointThunks';
 import { LAYOUT } from '../styles/layout';
-import { SPACING } from '../styles/metrics';
 
 export function WaypointEditorSheet({
   route: { params },
@@ -36,6 +31,7 @@ export function WaypointEditorSheet({
   const form = useWaypointForm(waypoints, editedWaypoint);
   const guard = useDiscardGuard(form.isChanged);
   const { runTask } = useExclusiveTask();
+  const { isStacked } = useScreenLayout();
   const distanceRef = useRef<TextInput>(null);
 
   // The warning's "Edit distance" must not retarget a sheet that is already open.
@@ -72,36 +68,54 @@ export function WaypointEditorSheet({
     }
   }
 
-  const footer = editedWaypoint ? (
-    <>
-      <Button label="Save" onPress={saveAndClose} />
-      <LinkButton
-        label="Delete waypoint"
-        color="danger"
-        onPress={() => runTask(removeAndClose)}
-      />
-    </>
-  ) : (
-    <View style={styles.buttons}>
+  function getActions(): {
+    footer: ReactElement;
+    secondaryAction?: ReactElement;
+  } {
+    if (editedWaypoint) {
+      return {
+        footer: <Button label="Save" onPress={saveAndClose} />,
+        secondaryAction: (
+          <LinkButton
+            label="Delete waypoint"
+            color="danger"
+            onPress={() => runTask(removeAndClose)}
+          />
+        ),
+      };
+    }
+    const saveButton = (
       <Button
         label="Save"
         variant="secondary"
         onPress={saveAndClose}
         style={LAYOUT.grow}
       />
+    );
+    const nextButton = (
       <Button
         label="Save and add next"
         onPress={saveAndAddNext}
         style={[LAYOUT.grow, LAYOUT.shrink]}
       />
-    </View>
-  );
+    );
+    return isStacked
+      ? { footer: nextButton, secondaryAction: saveButton }
+      : {
+          footer: (
+            <View style={LAYOUT.row}>
+              {saveButton}
+              {nextButton}
+            </View>
+          ),
+        };
+  }
 
   return (
     <Sheet
       title={editedWaypoint ? 'Edit waypoint' : 'Add waypoint'}
       guard={guard}
-      footer={footer}
+      {...getActions()}
     >
       <DraftProfilePreview
         {...createDraftProfile(form.otherWaypoints, {
@@ -118,7 +132,3 @@ export function WaypointEditorSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.md },
-});

@@ -13,10 +13,11 @@ export const LIGHT_COLORS = {
   /** Rising legs, links and selection. */
   ascent: '#007575',
   ascentTint: '#E0F8F5',
-  /** Falling legs, and nothing else. */
+  /** Descent, and nothing else. */
   descent: '#B4480B',
   descentTint: '#FDF0E4',
   chartBar: '#1FA69B',
+  descentBar: '#D9803F',
   danger: '#C8102E',
   onDanger: '#FFFFFF',
   hoursCard: '#06302E',
@@ -47,6 +48,7 @@ export const DARK_COLORS: ThemeColors = {
   descent: '#FFB366',
   descentTint: '#35281A',
   chartBar: '#2A8F87',
+  descentBar: '#A8753F',
   danger: '#FF7A8A',
   onDanger: '#101214',
   inverseSurface: '#F9FAFB',

@@ -7,6 +7,8 @@ const HEADING_FONT = 'Comfortaa-Bold';
 export const CHART_FONT = Platform.OS === 'ios' ? 'System' : 'sans-serif';
 
 export const MAX_FONT_SCALE = 2;
+/** Headings are large already, and the pinned ones would crowd out the content. */
+export const MAX_HEADING_FONT_SCALE = 1.5;
 
 export const TEXT_STYLES = StyleSheet.create({
   title: { fontFamily: HEADING_FONT, fontSize: 28, lineHeight: 36 },

@@ -29,6 +29,7 @@ export interface MonthlyBar {
 interface MonthlyBarsProps {
   bars: readonly MonthlyBar[];
   unitSymbol: string;
+  isDescent: boolean;
   selectedMonth: Month;
   onSelect(month: Month): void;
 }
@@ -36,6 +37,7 @@ interface MonthlyBarsProps {
 export function MonthlyBars({
   bars,
   unitSymbol,
+  isDescent,
   selectedMonth,
   onSelect,
 }: MonthlyBarsProps): ReactElement {
@@ -43,6 +45,9 @@ export function MonthlyBars({
   const { formatTick } = useFormatter();
   const { width, fontSize } = useChartMetrics();
 
+  const [selectedColor, restingColor] = isDescent
+    ? [colors.descent, colors.descentBar]
+    : [colors.ascent, colors.chartBar];
   const axis = createRoundAxis(
     { min: 0, max: Math.max(1, ...bars.map(bar => bar.value)) },
     MAX_TICK_COUNT,
@@ -105,9 +110,7 @@ export function MonthlyBars({
                   width={barWidth}
                   height={height}
                   rx={Math.min(4, height / 2)}
-                  fill={
-                    month === selectedMonth ? colors.ascent : colors.chartBar
-                  }
+                  fill={month === selectedMonth ? selectedColor : restingColor}
                 />
               );
             })}

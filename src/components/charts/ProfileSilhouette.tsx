@@ -33,19 +33,17 @@ export const ProfileSilhouette = memo(function ProfileSilhouetteView({
   height,
   draftIndex,
 }: ProfileSilhouetteProps): ReactElement {
-  const dotIndex = draftIndex ?? stats.highIndex;
+  const dotPoint = points[draftIndex ?? stats.highIndex];
+  const lengthM = points[points.length - 1].distanceM;
+  const dotX = lengthM > 0 ? (dotPoint.distanceM / lengthM) * width : 0;
   // The profile stops short of an edge only to make room for the dot.
   const plot = {
-    left: dotIndex === 0 ? DOT_MARGIN : 0,
-    right: dotIndex === points.length - 1 ? width - DOT_MARGIN : width,
+    left: dotX < DOT_MARGIN ? DOT_MARGIN : 0,
+    right: dotX > width - DOT_MARGIN ? width - DOT_MARGIN : width,
     top: DOT_MARGIN,
     bottom: height * 0.82,
   };
-  const scale = createProfileScale(
-    points[points.length - 1].distanceM,
-    getHeightRangeM(stats),
-    plot,
-  );
+  const scale = createProfileScale(lengthM, getHeightRangeM(stats), plot);
   const paths = buildProfilePaths(points, scale, height);
 
   function buildLine(start: number, end?: number): string {
@@ -82,10 +80,7 @@ export const ProfileSilhouette = memo(function ProfileSilhouetteView({
             />
           </>
         )}
-        <SummitDot
-          {...projectPoint(points[dotIndex], scale)}
-          radius={DOT_RADIUS}
-        />
+        <SummitDot {...projectPoint(dotPoint, scale)} radius={DOT_RADIUS} />
       </Svg>
     </View>
   );

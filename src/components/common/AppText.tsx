@@ -4,6 +4,7 @@ import type { ColorToken } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
 import {
   MAX_FONT_SCALE,
+  MAX_HEADING_FONT_SCALE,
   TEXT_STYLES,
   type TextVariant,
 } from '../../styles/typography';
@@ -27,7 +28,9 @@ export function AppText({
       : 'onSurface';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        textProps.role === 'heading' ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE
+      }
       style={[
         TEXT_STYLES[variant],
         { color: colors[color ?? defaultColor] },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Figure } from '../../domain/formatter';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
 import { BORDER_WIDTH, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
@@ -19,7 +20,12 @@ export interface LabelledFigure {
 
 function FigureCell({ label, figure, onPress }: LabelledFigure): ReactElement {
   const { colors } = useTheme();
-  const style = [styles.cell, { backgroundColor: colors.surface }];
+  const { isNarrow } = useScreenLayout();
+  const style = [
+    styles.cell,
+    isNarrow && styles.narrowCell,
+    { backgroundColor: colors.surface },
+  ];
   const spokenLabel = `${label} ${figure.spoken}`;
   return (
     <ReadableGroup label={spokenLabel} onPress={onPress} style={style}>
@@ -58,4 +64,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.md,
   },
+  narrowCell: { paddingLeft: SPACING.md, paddingRight: SPACING.xs },
 });

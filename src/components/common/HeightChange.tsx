@@ -5,8 +5,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { AppText } from './AppText';
-import { DIRECTION_STYLES } from './directions';
-import { Icon } from './Icon';
+import { DirectionArrow } from './DirectionArrow';
 
 interface HeightChangeProps {
   direction: SlopeDirection;
@@ -22,18 +21,21 @@ export function HeightChange({
 }: HeightChangeProps): ReactElement {
   const { colors } = useTheme();
   const { formatHeight } = useFormatter();
-  const { glyph, color, tint } = DIRECTION_STYLES[direction];
+
   return (
     <View
       style={[
         styles.content,
-        isPill && [styles.pill, { backgroundColor: colors[tint] }],
+        isPill && [
+          styles.pill,
+          { backgroundColor: colors[`${direction}Tint`] },
+        ],
       ]}
     >
-      <Icon glyph={glyph} color={color} size={isPill ? 14 : 16} />
+      <DirectionArrow direction={direction} size={isPill ? 14 : 16} />
       <AppText
         variant={isPill ? 'secondaryStrong' : 'bodyStrong'}
-        color={color}
+        color={direction}
       >
         {formatHeight(heightChangeM).text}
       </AppText>

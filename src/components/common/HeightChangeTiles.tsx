@@ -7,7 +7,7 @@ import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { AppText } from './AppText';
-import { DIRECTION_STYLES } from './directions';
+import { DirectionArrow } from './DirectionArrow';
 import { EqualColumns } from './EqualColumns';
 import { estimateFigureWidth, FigureText } from './FigureText';
 import { Icon } from './Icon';
@@ -26,6 +26,10 @@ interface TileProps extends TileContent {
   onPress?(): void;
 }
 
+function getTilePadding(isNarrow: boolean): number {
+  return isNarrow ? SPACING.md : SPACING.lg;
+}
+
 function HeightChangeTile({
   direction,
   label,
@@ -34,17 +38,27 @@ function HeightChangeTile({
   onPress,
 }: TileProps): ReactElement {
   const figure = useFormatter().formatHeight(heightChangeM);
-  const { glyph, color, tint } = DIRECTION_STYLES[direction];
+  const { isNarrow } = useScreenLayout();
   const spokenLabel = `${label} ${figure.spoken}${caption ? `, ${caption.spoken}` : ''}`;
   return (
     <ReadableGroup label={spokenLabel} onPress={onPress} style={LAYOUT.grow}>
-      <Surface tint={tint} isPadded style={LAYOUT.grow}>
+      <Surface
+        tint={`${direction}Tint`}
+        isPadded
+        style={[LAYOUT.grow, { paddingHorizontal: getTilePadding(isNarrow) }]}
+      >
         <View style={LAYOUT.inline}>
-          <Icon glyph={glyph} color={color} size={16} />
-          <AppText variant="secondaryStrong" color={color} style={LAYOUT.grow}>
+          <DirectionArrow direction={direction} />
+          <AppText
+            variant="secondaryStrong"
+            color={direction}
+            style={LAYOUT.grow}
+          >
             {label}
           </AppText>
-          {onPress && <Icon glyph={ChevronRightIcon} color={color} size={16} />}
+          {onPress && (
+            <Icon glyph={ChevronRightIcon} color={direction} size={16} />
+          )}
         </View>
         <FigureText figure={figure} variant="figureMedium" />
         {caption && <AppText variant="caption">{caption.text}</AppText>}
@@ -63,11 +77,12 @@ export function HeightChangeTiles({
   descent,
   onPress,
 }: HeightChangeTilesProps): ReactElement {
-  const { contentWidth, fontScale, isStacked } = useScreenLayout();
+  const { contentWidth, fontScale, isNarrow, isStacked } = useScreenLayout();
   const longestFigure = useFormatter().formatHeight(
     Math.max(ascent.heightChangeM ?? 0, descent.heightChangeM ?? 0),
   );
-  const availableWidth = (contentWidth - SPACING.md) / 2 - 2 * SPACING.lg;
+  const availableWidth =
+    (contentWidth - SPACING.md) / 2 - 2 * getTilePadding(isNarrow);
   const isTooWide =
     estimateFigureWidth(longestFigure, 'figureMedium', fontScale) >
     availableWidth;

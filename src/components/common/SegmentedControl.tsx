@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   option: { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.xs },
   segment: {
     flexGrow: 1,
-    minWidth: 32,
+    minWidth: 28,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.field - 3,
   },

@@ -29,6 +29,8 @@ interface SheetProps {
   guard?: DiscardGuard;
   /** Stays above the keyboard while the content scrolls. */
   footer?: ReactNode;
+  /** Beneath the footer, or at the end of the content where space is short. */
+  secondaryAction?: ReactNode;
   children: ReactNode;
 }
 
@@ -37,12 +39,14 @@ export function Sheet({
   title,
   guard,
   footer,
+  secondaryAction,
   children,
 }: SheetProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { windowHeight } = useScreenLayout();
+  const { windowHeight, isShort, isStacked } = useScreenLayout();
+  const isSecondaryPinned = !isShort && !isStacked;
   const { scrollViewProps, contentRef, revealView } = useScrollReveal();
   const offsetY = useSharedValue(windowHeight / 2);
   const offsetStyle = useAnimatedStyle(() => ({
@@ -101,10 +105,14 @@ export function Sheet({
               style={[styles.section, LAYOUT.stack]}
             >
               <RevealContext value={revealView}>{children}</RevealContext>
+              {!isSecondaryPinned && secondaryAction}
             </View>
           </ScrollView>
           {footer && (
-            <View style={[styles.section, styles.footer]}>{footer}</View>
+            <View style={[styles.section, styles.footer]}>
+              {footer}
+              {isSecondaryPinned && secondaryAction}
+            </View>
           )}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -128,8 +136,12 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
-  section: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
-  footer: { paddingTop: SPACING.xs, gap: SPACING.xs },
+  section: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+  footer: {
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+    gap: SPACING.xs,
+  },
   toastArea: {
     position: 'absolute',
     left: SCREEN_MARGIN,

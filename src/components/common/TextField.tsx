@@ -8,6 +8,7 @@ import {
 import { StyleSheet, type View } from 'react-native';
 import { RevealContext } from '../../hooks/useScrollReveal';
 import { SPACING } from '../../styles/metrics';
+import { TEXT_STYLES } from '../../styles/typography';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldFrame } from './FieldFrame';
 
@@ -69,6 +70,7 @@ const styles = StyleSheet.create({
   multiline: {
     minHeight: 88,
     maxHeight: 176,
+    lineHeight: TEXT_STYLES.body.lineHeight,
     paddingTop: SPACING.md,
     textAlignVertical: 'top',
   },

@@ -12,10 +12,13 @@ import { Icon } from './Icon';
 import { CircleAlertIcon, CircleCheckIcon } from './icons';
 import { LinkButton } from './LinkButton';
 
+/** On a narrow screen, a longer message has its action beneath it. */
+const LONG_MESSAGE_LENGTH = 40;
+
 /** Every screen and sheet has a host, because a native modal would cover one at the root. */
 export function ToastHost(): ReactElement | null {
   const { colors } = useTheme();
-  const { isStacked } = useScreenLayout();
+  const layout = useScreenLayout();
   const isFocused = useIsFocused();
   const toast = useToast();
   if (toast === null || !isFocused) {
@@ -23,6 +26,9 @@ export function ToastHost(): ReactElement | null {
   }
 
   const { tone, message, action } = toast;
+  const isStacked =
+    layout.isStacked ||
+    (layout.isNarrow && message.length > LONG_MESSAGE_LENGTH);
   return (
     <Animated.View
       key={message}

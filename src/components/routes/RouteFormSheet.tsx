@@ -63,6 +63,7 @@ export function RouteFormSheet({
           label="Notes"
           placeholder="Optional"
           multiline
+          numberOfLines={visibleFields.length === 1 ? 7 : undefined}
           value={draft.notes}
           error={errors?.notes}
           autoFocus={visibleFields[0] === 'notes'}

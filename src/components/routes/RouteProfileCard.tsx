@@ -27,9 +27,15 @@ function CardFigure({
   label: string;
   children: ReactNode;
 }): ReactElement {
-  const { isNarrow } = useScreenLayout();
+  const { isNarrow, isStacked } = useScreenLayout();
   return (
-    <View style={isNarrow && styles.halfWidth}>
+    <View
+      style={
+        isStacked
+          ? [styles.fullWidth, LAYOUT.spread]
+          : isNarrow && styles.halfWidth
+      }
+    >
       <AppText variant="caption">{label}</AppText>
       {children}
     </View>
@@ -75,7 +81,9 @@ export const RouteProfileCard = memo(function RouteProfileCardView({
     >
       <Surface>
         <View style={styles.heading}>
-          <AppText variant="section">{route.name}</AppText>
+          <AppText role="heading" variant="section">
+            {route.name}
+          </AppText>
           <AppText variant="secondary">{history}</AppText>
         </View>
         {stats.hasProfile ? (
@@ -125,4 +133,5 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
   },
   halfWidth: { minWidth: '46%' },
+  fullWidth: { width: '100%' },
 });

@@ -6,12 +6,13 @@ import { formatGradient } from '../../domain/formatter';
 import { formatPointDistance } from '../../domain/profileText';
 import type { Slope } from '../../domain/slopes';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { ShareBar } from '../charts/ShareBar';
 import { AppText } from '../common/AppText';
-import { DIRECTION_STYLES } from '../common/directions';
+
 import { GroupedRow, type GroupPosition } from '../common/GroupedRow';
 import { HeightChange } from '../common/HeightChange';
 import { PressTarget } from '../common/PressTarget';
@@ -35,10 +36,12 @@ export const SlopeRow = memo(function SlopeRowView({
 }: SlopeRowProps): ReactElement {
   const { colors } = useTheme();
   const formatter = useFormatter();
+  const { isNarrow } = useScreenLayout();
   const { direction, heightChangeM } = slope;
   const start = formatPointDistance(points, slope.startIndex, formatter);
   const end = formatPointDistance(points, slope.endIndex, formatter);
   const gradient = `${formatGradient(heightChangeM, subtractMetres(slope.endDistanceM, slope.startDistanceM))} gradient`;
+  const gradientText = <AppText variant="caption">{gradient}</AppText>;
   const kind = direction === 'ascent' ? 'climb' : 'descent';
 
   return (
@@ -52,7 +55,7 @@ export const SlopeRow = memo(function SlopeRowView({
         style={[
           styles.row,
           isSelected && {
-            backgroundColor: colors[DIRECTION_STYLES[direction].tint],
+            backgroundColor: colors[`${direction}Tint`],
           },
         ]}
       >
@@ -61,10 +64,11 @@ export const SlopeRow = memo(function SlopeRowView({
             style={LAYOUT.shrink}
           >{`${start.value} – ${end.text}`}</AppText>
           <View style={LAYOUT.wrap}>
-            <AppText variant="caption">{gradient}</AppText>
+            {!isNarrow && gradientText}
             <HeightChange direction={direction} heightChangeM={heightChangeM} />
           </View>
         </View>
+        {isNarrow && gradientText}
         <ShareBar
           fraction={heightChangeM / maxHeightChangeM}
           color={direction}

@@ -18,9 +18,9 @@ import { LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { MonthlyBars } from '../charts/MonthlyBars';
 import { AppText } from '../common/AppText';
-import { DIRECTION_STYLES } from '../common/directions';
+import { DirectionArrow } from '../common/DirectionArrow';
 import { FigureText } from '../common/FigureText';
-import { Icon } from '../common/Icon';
+
 import { IconButton } from '../common/IconButton';
 import { ChevronLeftIcon, ChevronRightIcon } from '../common/icons';
 import { ReadableGroup } from '../common/ReadableGroup';
@@ -83,7 +83,7 @@ export function MonthlyTotals({
           <AppText variant="caption">{`${formatMonth(selected.month)} · ${selected.walks}`}</AppText>
           <View style={LAYOUT.inline}>
             {(metric === 'ascent' || metric === 'descent') && (
-              <Icon glyph={DIRECTION_STYLES[metric].glyph} color={metric} />
+              <DirectionArrow direction={metric} size={20} />
             )}
             <FigureText figure={selected.figure} />
           </View>
@@ -91,6 +91,7 @@ export function MonthlyTotals({
       </View>
       <MonthlyBars
         bars={bars}
+        isDescent={metric === 'descent'}
         unitSymbol={selected.figure.unit ?? ''}
         selectedMonth={selected.month}
         onSelect={setTappedMonth}

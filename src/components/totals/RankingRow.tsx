@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 import { GroupedRow, type GroupPosition } from '../common/GroupedRow';
 import { ReadableGroup } from '../common/ReadableGroup';
 
-const MIN_NAME_WIDTH = 110;
+const MIN_NAME_WIDTH = 96;
 
 interface RankingRowProps extends GroupPosition {
   name: string;

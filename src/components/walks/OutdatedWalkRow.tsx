@@ -9,7 +9,7 @@ import { LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
-import { DIRECTION_STYLES } from '../common/directions';
+import { DirectionArrow } from '../common/DirectionArrow';
 import { GroupedRow, type GroupPosition } from '../common/GroupedRow';
 import { Icon } from '../common/Icon';
 import { ArrowRightIcon, CheckIcon } from '../common/icons';
@@ -61,11 +61,7 @@ export const OutdatedWalkRow = memo(function OutdatedWalkRowView({
               <View style={LAYOUT.inline}>
                 <AppText variant="secondary">{label}</AppText>
                 {direction && (
-                  <Icon
-                    glyph={DIRECTION_STYLES[direction].glyph}
-                    color={direction}
-                    size={14}
-                  />
+                  <DirectionArrow direction={direction} size={14} />
                 )}
               </View>
               <View style={LAYOUT.wrap}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../domain/dates';
 import type { Walk } from '../../domain/entities';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useToday } from '../../hooks/useToday';
 import { LAYOUT } from '../../styles/layout';
 import { RADII, SPACING } from '../../styles/metrics';
@@ -28,6 +29,7 @@ export const WalkRow = memo(function WalkRowView({
   ...position
 }: WalkRowProps): ReactElement {
   const { colors } = useTheme();
+  const { isNarrow, isStacked } = useScreenLayout();
   const duration = useFormatter().formatWalkTime(walk.durationS);
   const date = formatDate(walk.date, useToday());
   const weather = WEATHER_DISPLAY[walk.weather];
@@ -50,7 +52,9 @@ export const WalkRow = memo(function WalkRowView({
           subtitle={details.join(' · ')}
           maxSubtitleLines={2}
         >
-          <View style={LAYOUT.wrap}>
+          <View
+            style={isNarrow && !isStacked ? styles.timeAboveBadge : LAYOUT.wrap}
+          >
             {isFastest && (
               <View
                 style={[
@@ -74,6 +78,7 @@ export const WalkRow = memo(function WalkRowView({
 });
 
 const styles = StyleSheet.create({
+  timeAboveBadge: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
   badge: {
     borderRadius: RADII.chip,
     paddingHorizontal: SPACING.sm,

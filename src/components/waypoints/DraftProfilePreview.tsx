@@ -14,9 +14,6 @@ import { AppText } from '../common/AppText';
 import { HeightChange } from '../common/HeightChange';
 import { Surface } from '../common/Surface';
 
-/** Below this window height the profile is lower, to leave room for the fields above the keypad. */
-const TALL_WINDOW_HEIGHT = 700;
-
 function describePrevious(
   waypoint: Waypoint | undefined,
   form: 'text' | 'spoken',
@@ -25,12 +22,11 @@ function describePrevious(
   if (waypoint === undefined) {
     return 'First waypoint';
   }
-  const parts = [
-    formatLength(waypoint.distanceM)[form],
-    formatHeight(waypoint.heightM)[form],
-    waypoint.label,
-  ];
-  return `After ${parts.filter(Boolean).join(form === 'text' ? ' · ' : ', ')}`;
+  const distance = formatLength(waypoint.distanceM)[form];
+  const height = formatHeight(waypoint.heightM)[form];
+  return form === 'text'
+    ? `After ${distance} · ${height}`
+    : ['After ' + distance, height, waypoint.label].filter(Boolean).join(', ');
 }
 
 export function DraftProfilePreview({
@@ -42,8 +38,8 @@ export function DraftProfilePreview({
   const { colors } = useTheme();
   const formatter = useFormatter();
   const { width } = useChartMetrics();
-  const { windowHeight, fontScale } = useScreenLayout();
-  const height = windowHeight < TALL_WINDOW_HEIGHT ? 40 : 68;
+  const { isShort, fontScale } = useScreenLayout();
+  const height = isShort ? 40 : 68;
   const ascentM = stats.ascentM ?? 0;
   const descentM = stats.descentM ?? 0;
   const totals = `ascent ${formatter.formatHeight(ascentM).spoken}, descent ${formatter.formatHeight(descentM).spoken}`;
@@ -56,13 +52,18 @@ export function DraftProfilePreview({
       style={[styles.preview, { backgroundColor: colors.page }]}
     >
       <View style={[styles.heading, LAYOUT.spread]}>
-        <AppText
-          variant="caption"
-          numberOfLines={2}
+        <View
           style={[LAYOUT.grow, LAYOUT.shrink, { flexBasis: 84 * fontScale }]}
         >
-          {describePrevious(previousWaypoint, 'text', formatter)}
-        </AppText>
+          <AppText variant="caption">
+            {describePrevious(previousWaypoint, 'text', formatter)}
+          </AppText>
+          {previousWaypoint?.label != null && (
+            <AppText variant="caption" numberOfLines={1}>
+              {previousWaypoint.label}
+            </AppText>
+          )}
+        </View>
         <View style={LAYOUT.wrap}>
           <HeightChange direction="ascent" heightChangeM={ascentM} isPill />
           <HeightChange direction="descent" heightChangeM={descentM} isPill />

@@ -90,10 +90,10 @@ export function WaypointRow({
     opacity: offsetX.get() < 0 ? 1 : 0,
   }));
   const dragStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: offsetY.get() },
-      { scale: offsetY.get() === 0 ? 1 : 1.03 },
-    ],
+    transform: [{ translateY: offsetY.get() }],
+  }));
+  const shadowStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, Math.abs(offsetY.get()) / SPACING.sm),
   }));
 
   function handlePress(): void {
@@ -113,6 +113,9 @@ export function WaypointRow({
 
   return (
     <Animated.View style={dragStyle}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.shadow, shadowStyle]}
+      />
       <GroupedRow {...position}>
         <Animated.View
           aria-hidden
@@ -163,6 +166,7 @@ export function WaypointRow({
 }
 
 const styles = StyleSheet.create({
+  shadow: { boxShadow: '0 2px 14px rgba(0, 0, 0, 0.4)' },
   deleteLayer: {
     flexDirection: 'row',
     alignItems: 'center',

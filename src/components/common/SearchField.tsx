@@ -1,20 +1,24 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type KeyboardTypeOptions } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
-import { AppTextInput } from '../common/AppTextInput';
-import { Icon } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
-import { CloseIcon, SearchIcon } from '../common/icons';
-import { Surface } from '../common/Surface';
+import { AppTextInput } from './AppTextInput';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { CloseIcon, SearchIcon } from './icons';
+import { Surface } from './Surface';
 
 interface SearchFieldProps {
+  label: string;
   query: string;
+  keyboardType?: KeyboardTypeOptions;
   onChange(query: string): void;
 }
 
 export function SearchField({
+  label,
   query,
+  keyboardType,
   onChange,
 }: SearchFieldProps): ReactElement {
   const { colors } = useTheme();
@@ -23,12 +27,13 @@ export function SearchField({
     <Surface style={[styles.pill, isFocused && { borderColor: colors.ascent }]}>
       <Icon glyph={SearchIcon} />
       <AppTextInput
-        label="Search routes"
-        placeholder="Search routes"
+        label={label}
+        placeholder={label}
+        keyboardType={keyboardType}
         value={query}
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint="search"
+        enterKeyHint={keyboardType === undefined ? 'search' : undefined}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import type { SlopeDirection } from '../../domain/slopes';
+import { useServices } from '../../services/ServicesContext';
+import { Icon } from './Icon';
+import { ArrowDownRightIcon, ArrowUpRightIcon } from './icons';
+
+const GLYPHS = { ascent: ArrowUpRightIcon, descent: ArrowDownRightIcon };
+const MAX_SCALE = 1.5;
+
+interface DirectionArrowProps {
+  direction: SlopeDirection;
+  size?: number;
+}
+
+/** Ascent and descent always carry their arrow as well as their colour. It grows with the text beside it. */
+export function DirectionArrow({
+  direction,
+  size = 16,
+}: DirectionArrowProps): ReactElement {
+  const scale = Math.min(useServices().getFontScale(), MAX_SCALE);
+  return (
+    <Icon glyph={GLYPHS[direction]} color={direction} size={size * scale} />
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { LAYOUT } from '../../styles/layout';
+import { SPACING } from '../../styles/metrics';
+import { Button } from '../common/Button';
+import { FootprintsIcon, PlusIcon } from '../common/icons';
+
+interface RouteActionsProps {
+  onAddWaypoint(): void;
+  onLogWalk(): void;
+}
+
+/** The two pinned buttons. On a narrow screen they drop their icons and take the width that their labels need. */
+export function RouteActions({
+  onAddWaypoint,
+  onLogWalk,
+}: RouteActionsProps): ReactElement {
+  const { isNarrow } = useScreenLayout();
+  return (
+    <View style={styles.buttons}>
+      <Button
+        label="Add waypoint"
+        variant="secondary"
+        glyph={isNarrow ? undefined : PlusIcon}
+        onPress={onAddWaypoint}
+        style={isNarrow ? LAYOUT.grow : styles.half}
+      />
+      <Button
+        label="Log walk"
+        glyph={isNarrow ? undefined : FootprintsIcon}
+        onPress={onLogWalk}
+        style={isNarrow ? LAYOUT.grow : styles.half}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    rowGap: SPACING.sm,
+  },
+  half: { flexGrow: 1, minWidth: '48%' },
+});
