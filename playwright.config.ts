@@ -1,25 +1,8 @@
 import { defineConfig } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
+import { findChromium, PHONE_CONTEXT } from './e2e/support/chromium';
 
 const port = Number(process.env.PREVIEW_PORT ?? 4183);
 const viteOptions = `--config dev/vite.config.mts --outDir ../build/preview-${port}`;
-
-function findChromium(): string {
-  try {
-    return execFileSync(
-      'sh',
-      [
-        '-c',
-        'command -v chromium || command -v chromium-browser || command -v google-chrome',
-      ],
-      { encoding: 'utf8' },
-    ).trim();
-  } catch {
-    throw new Error(
-      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.',
-    );
-  }
-}
 
 export default defineConfig({
   outputDir: `build/test-results-${port}`,
@@ -38,13 +21,10 @@ export default defineConfig({
   ],
   use: {
     baseURL: `http://localhost:${port}`,
-    viewport: { width: 390, height: 844 },
-    isMobile: true,
-    hasTouch: true,
-    locale: 'en-GB',
+    ...PHONE_CONTEXT,
     actionTimeout: 30_000,
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      executablePath: findChromium(),
     },
   },
   webServer: {

@@ -20,8 +20,10 @@ import { createSqlJsConnection } from './sqlJsConnection';
 const DATA_FACTORIES = {
   sample: createSampleData,
   edgeCases: createEdgeCaseData,
-  typical: (today: LocalDate) => generateDataSet(TYPICAL_SIZE, today),
-  large: (today: LocalDate) => generateDataSet(LARGE_SIZE, today),
+  typical: (today: LocalDate, seed: number) =>
+    generateDataSet(TYPICAL_SIZE, today, seed),
+  large: (today: LocalDate, seed: number) =>
+    generateDataSet(LARGE_SIZE, today, seed),
 };
 
 async function persistDatabase(key: string, database: Database): Promise<void> {
@@ -33,7 +35,7 @@ async function persistDatabase(key: string, database: Database): Promise<void> {
 
 /** The app's SQLite repository over sql.js. Each `data` option has a database of its own in IndexedDB. */
 export function createBrowserDatabase(
-  { data, fail, storage }: PreviewOptions,
+  { data, seed, fail, storage }: PreviewOptions,
   today: LocalDate,
 ): DatabaseService {
   const key = `database:${data ?? 'default'}`;
@@ -81,12 +83,14 @@ export function createBrowserDatabase(
 
     const repository = await openSqliteRepository(connection);
     if (bytes === undefined && data !== undefined && !hasStartedOver) {
-      await repository.insertDataSet(DATA_FACTORIES[data](today));
+      await repository.insertDataSet(DATA_FACTORIES[data](today, seed));
     }
     if (bytes === undefined && isPersistent) {
       await persistDatabase(key, database);
     }
     isSeeded = true;
+    // The launch benchmark starts here.
+    performance.mark('database-opened');
     return repository;
   }
 

@@ -12,11 +12,13 @@ function downloadFile(file: File): void {
 function chooseFile(): Promise<File | undefined> {
   const input = document.createElement('input');
   input.type = 'file';
-  return new Promise(resolve => {
+  input.hidden = true;
+  document.body.append(input);
+  return new Promise<File | undefined>(resolve => {
     input.onchange = () => resolve(input.files?.[0]);
     input.oncancel = () => resolve(undefined);
     input.click();
-  });
+  }).finally(() => input.remove());
 }
 
 /** Sharing downloads the export; picking uses the browser's file input. */

@@ -2,6 +2,8 @@ import { z } from 'zod/v3';
 
 const optionsSchema = z.object({
   data: z.enum(['sample', 'edgeCases', 'typical', 'large']).optional(),
+  /** Of the `typical` and `large` data. */
+  seed: z.coerce.number().int().positive().default(1),
   fail: z
     .enum(['open', 'hang', 'newerSchema', 'write', 'export', 'render'])
     .optional(),

@@ -90,7 +90,7 @@ function getPartSize(total: number, partCount: number, index: number): number {
 export function generateDataSet(
   size: DataSize,
   today: LocalDate,
-  seed = 1,
+  seed: number,
 ): DataSet {
   const getRandom = createRandom(seed);
   const { routeCount, waypointCount, walkCount, firstRouteWaypointCount } =
