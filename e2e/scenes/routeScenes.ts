@@ -1,0 +1,204 @@
+import type { Page } from '@playwright/test';
+import {
+  dragFrom,
+  EDGE_CASES,
+  getField,
+  openRoute,
+  pressButtons,
+  SAMPLE,
+  type Scene,
+} from './scene';
+
+function createRouteScene(
+  name: string,
+  query: string,
+  routeName: string,
+  ...buttonNames: (string | RegExp)[]
+): Scene {
+  return {
+    name,
+    query,
+    prepare: page => openRoute(page, routeName, ...buttonNames),
+  };
+}
+
+/** A scene that starts on the sample's first route. */
+function createDetailScene(
+  name: string,
+  prepare: (page: Page) => Promise<unknown>,
+  query = SAMPLE,
+): Scene {
+  return {
+    name,
+    query,
+    prepare: async page => {
+      await openRoute(page, 'Raven');
+      await prepare(page);
+    },
+  };
+}
+
+async function typeWaypoint(page: Page, distance: string, height: string) {
+  await pressButtons(page, 'Add waypoint');
+  await getField(page, 'Distance from start').fill(distance);
+  await getField(page, 'Height').fill(height);
+}
+
+function swipeWaypoint(page: Page) {
+  return dragFrom(
+    page,
+    page.getByRole('button', { name: /^2.6 kilometres/ }),
+    -140,
+    0,
+  );
+}
+
+export const ROUTE_SCENES: Scene[] = [
+  { name: 'routes', query: SAMPLE },
+  { name: 'routes-empty', query: '' },
+  { name: 'routes-edge-cases', query: EDGE_CASES },
+  { name: 'routes-imperial', query: EDGE_CASES, locale: 'en-US' },
+  {
+    name: 'routes-no-results',
+    query: SAMPLE,
+    prepare: page => getField(page, 'Search routes').fill('glacier'),
+  },
+  {
+    name: 'new-route',
+    query: '',
+    prepare: page => pressButtons(page, 'New route'),
+  },
+  {
+    name: 'new-route-error',
+    query: '',
+    prepare: page => pressButtons(page, 'New route', 'Save'),
+  },
+
+  createRouteScene('detail', SAMPLE, 'Raven'),
+  createRouteScene('detail-no-profile', SAMPLE, 'Glen'),
+  createRouteScene('detail-no-waypoints', EDGE_CASES, 'Not measured'),
+  createRouteScene('detail-flat', EDGE_CASES, 'Canal'),
+  createRouteScene('detail-below-sea-level', EDGE_CASES, 'Below'),
+  createRouteScene('detail-500-km', EDGE_CASES, 'Longest'),
+  createRouteScene('detail-3000-waypoints', 'data=large', 'The long trail'),
+  {
+    ...createRouteScene('detail-long-text-german', EDGE_CASES, 'Groß'),
+    locale: 'de-DE',
+  },
+  {
+    ...createRouteScene('detail-imperial', EDGE_CASES, 'Longest'),
+    locale: 'en-US',
+  },
+  createDetailScene('detail-readout', page =>
+    page.getByRole('slider').tap({ position: { x: 250, y: 120 } }),
+  ),
+  createDetailScene('ascent-and-descent', async page => {
+    await pressButtons(page, /^Ascent/);
+    await page.getByRole('checkbox').nth(2).click();
+  }),
+  createRouteScene(
+    'all-waypoints',
+    'data=typical',
+    'The long trail',
+    /^Show all/,
+  ),
+
+  createRouteScene('route-menu', SAMPLE, 'Raven', 'Route menu'),
+  createRouteScene('route-menu-refusal', EDGE_CASES, 'Longest', 'Route menu'),
+  createRouteScene('rename-route', EDGE_CASES, 'Groß', 'Route menu', 'Rename'),
+  createRouteScene(
+    'edit-notes',
+    EDGE_CASES,
+    'Groß',
+    'Route menu',
+    'Edit notes',
+  ),
+  createRouteScene(
+    'delete-route',
+    EDGE_CASES,
+    'Groß',
+    'Route menu',
+    'Delete route',
+  ),
+
+  createRouteScene(
+    'waypoint-first',
+    EDGE_CASES,
+    'Not measured',
+    'Add waypoint',
+  ),
+  createDetailScene('waypoint-add', page => typeWaypoint(page, '14.2', '480')),
+  createDetailScene('waypoint-error', async page => {
+    await typeWaypoint(page, '4.5', '9874');
+    await pressButtons(page, 'Save');
+  }),
+  createRouteScene('waypoint-edit', EDGE_CASES, 'Longest', /^499 kilometres/),
+  {
+    ...createRouteScene(
+      'waypoint-edit-imperial',
+      EDGE_CASES,
+      'Longest',
+      /^310.06 miles/,
+    ),
+    locale: 'en-US',
+  },
+  createDetailScene('waypoint-discard', async page => {
+    await typeWaypoint(page, '14', '');
+    await pressButtons(page, 'Close');
+  }),
+  createDetailScene('waypoint-swipe', swipeWaypoint),
+  createDetailScene('waypoint-undo', async page => {
+    await swipeWaypoint(page);
+    await page.mouse.up();
+    await page.getByRole('button', { name: 'Undo' }).waitFor();
+  }),
+  createDetailScene('waypoint-drag', page =>
+    dragFrom(page, page.getByTestId('drag-handle').nth(2), 0, 80),
+  ),
+  createDetailScene('waypoint-drag-warning', async page => {
+    await dragFrom(page, page.getByTestId('drag-handle').nth(2), 0, 80);
+    await page.mouse.up();
+  }),
+
+  createRouteScene('walk-log', SAMPLE, 'Raven', 'Log walk'),
+  createRouteScene(
+    'walk-log-errors',
+    SAMPLE,
+    'Raven',
+    'Log walk',
+    'Next day',
+    'Save',
+  ),
+  createRouteScene('walk-log-no-profile', SAMPLE, 'Glen', 'Log walk'),
+  createRouteScene(
+    'walk-edit-write-failure',
+    `${SAMPLE}&fail=write`,
+    'Raven',
+    /^22 Aug/,
+    'Save',
+  ),
+  createRouteScene('walk-history', SAMPLE, 'Raven', 'See all'),
+  createRouteScene('walk-history-long-text', EDGE_CASES, 'Groß', 'See all'),
+  createRouteScene(
+    'walk-history-empty',
+    EDGE_CASES,
+    'Canal',
+    'See all',
+    /^15 Oct/,
+    'Delete walk',
+  ),
+  createDetailScene('review-walks', async page => {
+    await pressButtons(page, 'Review');
+    await page.getByRole('checkbox').first().click();
+  }),
+  {
+    ...createRouteScene(
+      'unexpected-error',
+      `${SAMPLE}&fail=render`,
+      'Raven',
+      'Log walk',
+      /^Date,/,
+    ),
+    allowsConsoleErrors: true,
+  },
+];

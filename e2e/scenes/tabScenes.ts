@@ -1,0 +1,130 @@
+import type { Page } from '@playwright/test';
+import { createSampleData } from '../../dev/data/sampleData';
+import { serializeExport } from '../../src/domain/exportFile';
+import { getDefaultSettings } from '../../src/domain/settings';
+import {
+  EDGE_CASES,
+  getField,
+  openTab,
+  pressButtons,
+  SAMPLE,
+  type Scene,
+} from './scene';
+
+const SAMPLE_EXPORT = serializeExport(
+  {
+    dataSet: createSampleData('2026-10-18'),
+    settings: getDefaultSettings(true),
+  },
+  new Date('2026-10-18T09:30:00Z'),
+);
+
+function createTabScene(
+  name: string,
+  query: string,
+  tabName: string,
+  ...buttonNames: (string | RegExp)[]
+): Scene {
+  return {
+    name,
+    query,
+    prepare: async page => {
+      await openTab(page, tabName);
+      await pressButtons(page, ...buttonNames);
+    },
+  };
+}
+
+function createRestoreScene(name: string, query: string, text: string): Scene {
+  return {
+    name,
+    query,
+    prepare: async page => {
+      await openTab(page, 'Settings');
+      const chooser = page.waitForEvent('filechooser');
+      await pressButtons(page, /^Restore from export/);
+      await (
+        await chooser
+      ).setFiles({
+        name: 'ridgebook-2026-10-18.json',
+        mimeType: 'application/json',
+        buffer: Buffer.from(text),
+      });
+      await page.getByRole('dialog').waitFor();
+    },
+  };
+}
+
+async function logWalkWithoutProfile(page: Page) {
+  await pressButtons(page, 'New route');
+  await getField(page, 'Name').fill('Evening stroll');
+  await pressButtons(page, 'Save', 'Log walk');
+  await page.getByRole('combobox', { name: 'Hours' }).selectOption('2 h');
+  await page.getByRole('combobox', { name: 'Weather' }).selectOption('Fog');
+  await pressButtons(page, 'Save', 'Back');
+  await openTab(page, 'Totals');
+}
+
+export const TAB_SCENES: Scene[] = [
+  createTabScene('totals', SAMPLE, 'Totals'),
+  createTabScene('totals-empty', '', 'Totals'),
+  { name: 'totals-no-distance', query: '', prepare: logWalkWithoutProfile },
+  {
+    ...createTabScene('totals-large-imperial', 'data=large', 'Totals'),
+    locale: 'en-US',
+  },
+  {
+    name: 'totals-earlier-descent-german',
+    query: EDGE_CASES,
+    locale: 'de-DE',
+    prepare: async page => {
+      await openTab(page, 'Totals');
+      await page.getByRole('radio', { name: 'Descent' }).click();
+      await pressButtons(page, 'Earlier months');
+    },
+  },
+  createTabScene('walking-hours', SAMPLE, 'Totals', /^Total hours/),
+  createTabScene(
+    'walking-hours-edge-cases',
+    EDGE_CASES,
+    'Totals',
+    /^Total hours/,
+  ),
+
+  createTabScene('settings', SAMPLE, 'Settings'),
+  createTabScene(
+    'export-failure',
+    `${SAMPLE}&fail=export`,
+    'Settings',
+    /^Export all/,
+  ),
+  createTabScene('delete-all-data', SAMPLE, 'Settings', /^Delete all/),
+  createRestoreScene('restore', '', SAMPLE_EXPORT),
+  createRestoreScene(
+    'restore-nothing-new',
+    SAMPLE,
+    SAMPLE_EXPORT.replace('"heightM":874', '"heightM":847'),
+  ),
+  createRestoreScene(
+    'restore-error',
+    '',
+    SAMPLE_EXPORT.replace('"2026-10-11"', '"2026-02-30"'),
+  ),
+
+  { name: 'loading', query: 'fail=hang' },
+  { name: 'database-error', query: 'fail=open' },
+  {
+    name: 'database-error-after-retry',
+    query: 'fail=open',
+    prepare: page => pressButtons(page, 'Try again'),
+  },
+  {
+    name: 'start-over',
+    query: 'fail=open',
+    prepare: async page => {
+      await pressButtons(page, 'Try again', 'Start over');
+      await getField(page, 'Type DELETE to confirm').fill('DELETE');
+    },
+  },
+  { name: 'database-newer', query: 'fail=newerSchema' },
+];
