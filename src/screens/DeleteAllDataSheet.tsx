@@ -9,13 +9,14 @@ import { useExclusiveTask } from '../hooks/useExclusiveTask';
 import type { ScreenProps } from '../navigation/routeParams';
 import { exportAllData } from '../store/exportThunks';
 import { deleteAllData } from '../store/resetThunks';
+import { selectHasRoutes } from '../store/selectors';
 
 export function DeleteAllDataSheet({
   navigation,
 }: ScreenProps<'DeleteAllData'>): ReactElement {
   const dispatch = useAppDispatch();
   const dataSummary = useDataSummary();
-  const hasRoutes = useAppSelector(state => state.records.length > 0);
+  const hasRoutes = useAppSelector(selectHasRoutes);
   const { isRunning, runTask } = useExclusiveTask();
 
   async function confirmDeletion(): Promise<void> {

@@ -29,7 +29,7 @@ import type { RouteRecord } from '../domain/routeRecord';
 import type { RouteSort } from '../domain/settings';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useSortedRecords } from '../hooks/useSortedRecords';
-import { getProfileStats } from '../store/selectors';
+import { getProfileStats, selectHasRoutes } from '../store/selectors';
 import { saveSettings } from '../store/settingsThunks';
 import { SCREEN_MARGIN, SPACING } from '../styles/metrics';
 
@@ -117,7 +117,7 @@ function RouteBrowser(): ReactElement {
 
 export function RoutesScreen(): ReactElement {
   const navigation = useNavigation();
-  const hasRoutes = useAppSelector(state => state.records.length > 0);
+  const hasRoutes = useAppSelector(selectHasRoutes);
   const openNewRoute = (): void => navigation.navigate('NewRoute');
 
   return (

@@ -18,6 +18,7 @@ import { useDataSummary } from '../hooks/useDataSummary';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';
 import { exportAllData } from '../store/exportThunks';
 import { pickRestoreFile } from '../store/restoreThunks';
+import { selectHasRoutes } from '../store/selectors';
 import { saveSettings } from '../store/settingsThunks';
 import { LAYOUT } from '../styles/layout';
 
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(state => state.settings);
   const dataSummary = useDataSummary();
+  const hasRoutes = useAppSelector(selectHasRoutes);
   const exportTask = useExclusiveTask();
   const restoreTask = useExclusiveTask();
 
@@ -47,7 +49,11 @@ export function SettingsScreen(): ReactElement {
             {
               glyph: ShareIcon,
               title: 'Export all data',
-              subtitle: `${dataSummary} as a JSON file`,
+              subtitle: hasRoutes
+                ? `${dataSummary} as a JSON file`
+                : 'Nothing to export yet',
+              // An empty export would replace today's cached one, which can be the only copy of deleted data.
+              isDisabled: !hasRoutes,
               isBusy: exportTask.isRunning,
               onPress: () =>
                 exportTask.runTask(() => dispatch(exportAllData())),

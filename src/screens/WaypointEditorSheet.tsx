@@ -84,19 +84,20 @@ export function WaypointEditorSheet({
         ),
       };
     }
+    const buttonStyle = isStacked ? undefined : LAYOUT.grow;
     const saveButton = (
       <Button
         label="Save"
         variant="secondary"
         onPress={saveAndClose}
-        style={LAYOUT.grow}
+        style={buttonStyle}
       />
     );
     const nextButton = (
       <Button
         label="Save and add next"
         onPress={saveAndAddNext}
-        style={[LAYOUT.grow, LAYOUT.shrink]}
+        style={[buttonStyle, LAYOUT.shrink]}
       />
     );
     return isStacked

@@ -19,6 +19,10 @@ export function selectRecords(state: RootState): readonly RouteRecord[] {
   return state.records;
 }
 
+export function selectHasRoutes(state: RootState): boolean {
+  return state.records.length > 0;
+}
+
 export function selectRouteRecord(
   state: RootState,
   routeId: string,

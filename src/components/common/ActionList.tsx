@@ -36,6 +36,7 @@ export function ActionList({
             {...getGroupPosition(index, actions.length)}
           >
             <PressTarget
+              isRow
               label={
                 content.subtitle
                   ? `${content.title}, ${content.subtitle}`

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/metrics';
@@ -17,9 +17,14 @@ export interface ChoiceProps<Value> {
 interface SegmentProps {
   label: string;
   isSelected: boolean;
+  style?: ViewStyle;
 }
 
-export function Segment({ label, isSelected }: SegmentProps): ReactElement {
+export function Segment({
+  label,
+  isSelected,
+  style,
+}: SegmentProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View
@@ -30,6 +35,7 @@ export function Segment({ label, isSelected }: SegmentProps): ReactElement {
           styles.selected,
           { backgroundColor: colors.surfaceRaised },
         ],
+        style,
       ]}
     >
       <AppText variant={isSelected ? 'secondaryStrong' : 'secondary'}>
@@ -66,7 +72,11 @@ export function SegmentedControl<Value extends string>({
           onPress={() => onChange(option.value)}
           style={[styles.option, !isStacked && LAYOUT.fill]}
         >
-          <Segment label={option.label} isSelected={option.value === value} />
+          <Segment
+            label={option.label}
+            isSelected={option.value === value}
+            style={LAYOUT.fill}
+          />
         </PressTarget>
       ))}
     </View>
@@ -76,9 +86,12 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { borderRadius: RADII.field, paddingHorizontal: SPACING.xs },
   row: { flexDirection: 'row' },
-  option: { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.xs },
+  option: {
+    flexDirection: 'row',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.xs,
+  },
   segment: {
-    flexGrow: 1,
     minWidth: 28,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.field - 3,

@@ -74,17 +74,18 @@ export function Sheet({
     >
       {/* Edge-to-edge Android does not resize for the keyboard. The offset lets the keyboard cover the bottom inset. */}
       <KeyboardAvoidingView
+        collapsable={false}
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         aria-hidden={guard?.isPromptOpen}
-        style={LAYOUT.fill}
+        style={[styles.keyboardArea, { paddingTop: top }]}
       >
         <Pressable
           aria-hidden
           tabIndex={-1}
           testID="sheet-backdrop"
           onPress={closeSheet}
-          style={[LAYOUT.fill, { minHeight: top }]}
+          style={StyleSheet.absoluteFill}
         />
         <Animated.View
           style={[
@@ -98,6 +99,7 @@ export function Sheet({
             {...scrollViewProps}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
+            style={styles.scrollView}
           >
             <View
               ref={contentRef}
@@ -131,6 +133,9 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   root: { flex: 1, overflow: 'hidden' },
+  keyboardArea: { flex: 1, justifyContent: 'flex-end' },
+  // Yoga would stretch the sheet to the whole window around a child that can grow.
+  scrollView: { flexGrow: 0 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,

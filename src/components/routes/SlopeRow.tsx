@@ -47,6 +47,7 @@ export const SlopeRow = memo(function SlopeRowView({
   return (
     <GroupedRow {...position}>
       <PressTarget
+        isRow
         role="checkbox"
         label={`${start.value} to ${end.spoken}, ${gradient}, ${kind} of ${formatter.formatHeight(heightChangeM).spoken}`}
         accessibilityHint="Highlights it on the chart"

@@ -45,6 +45,7 @@ export const OutdatedWalkRow = memo(function OutdatedWalkRowView({
   return (
     <GroupedRow {...position}>
       <PressTarget
+        isRow
         role="checkbox"
         label={[date, duration.spoken, ...spokenChanges].join(', ')}
         aria-checked={isSelected}

@@ -38,6 +38,7 @@ export const WalkRow = memo(function WalkRowView({
   return (
     <GroupedRow {...position}>
       <PressTarget
+        isRow
         label={[
           date,
           duration.spoken,

@@ -152,13 +152,13 @@ const styles = StyleSheet.create({
   distanceColumn: { flex: 1.08 },
   suffix: { paddingLeft: 2, paddingRight: SPACING.md },
   unitSwitch: {
+    flexDirection: 'row',
     alignSelf: 'stretch',
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 6,
     paddingRight: 6,
   },
   track: {
-    flexGrow: 1,
     flexDirection: 'row',
     padding: 2,
     borderRadius: RADII.field - 2,

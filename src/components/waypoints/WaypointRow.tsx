@@ -140,6 +140,7 @@ export function WaypointRow({
             ]}
           >
             <PressTarget
+              isRow
               label={describeRow(summary, formatter)}
               accessibilityActions={ROW_ACTIONS}
               onAccessibilityAction={handleAction}
