@@ -85,7 +85,7 @@ export function formatRange(
     Math.ceil(toMicrometres(rangeM.min) / stepUm),
     Math.floor(toMicrometres(rangeM.max) / stepUm),
   ].map(bound => formatShortestDecimal(bound, decimalCount, separators));
-  return `${min} to ${max} ${unit.symbol}`;
+  return `${min} to ${max}\u00a0${unit.symbol}`;
 }
 
 export function checkRange(

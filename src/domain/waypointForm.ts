@@ -103,7 +103,7 @@ function findUnitHint(
   }
   const limit = formatLengthInput(DISTANCE_RANGE_M.max, KILOMETRE, separators);
   const suggestion = formatShortestDecimal(distanceM, 3, separators);
-  return `Up to ${limit} km. For ${suggestion} m, switch to m`;
+  return `Up to ${limit}\u00a0km. For ${suggestion}\u00a0m, switch to m`;
 }
 
 function parseDistance(

@@ -110,7 +110,9 @@ describe('duplicate distances', () => {
       },
     );
 
-    expect(form.distance.result).toEqual({ error: 'Enter 0 to 500,000 m' });
+    expect(form.distance.result).toEqual({
+      error: 'Enter 0 to 500,000\u00a0m',
+    });
   });
 });
 
@@ -127,10 +129,10 @@ describe('limits', () => {
   });
 
   test.each([
-    ['-1', 'Enter 0 to 500 km', METRIC],
-    ['9'.repeat(400), 'Enter 0 to 500 km', METRIC],
-    ['500,001', 'Enter 0 to 500,000 m', METRES_ONLY],
-    ['310.686', 'Enter 0 to 310.68 mi', IMPERIAL],
+    ['-1', 'Enter 0 to 500\u00a0km', METRIC],
+    ['9'.repeat(400), 'Enter 0 to 500\u00a0km', METRIC],
+    ['500,001', 'Enter 0 to 500,000\u00a0m', METRES_ONLY],
+    ['310.686', 'Enter 0 to 310.68\u00a0mi', IMPERIAL],
   ])('out-of-range distance %# names the range', (distance, error, units) => {
     expect(evaluateDraft({ distance }, units).distance.result).toEqual({
       error,
@@ -138,10 +140,10 @@ describe('limits', () => {
   });
 
   test.each([
-    ['9000.1', 'Enter -500 to 9,000 m', METRIC],
-    ['-500.1', 'Enter -500 to 9,000 m', METRIC],
-    ['29528', 'Enter -1,640 to 29,527 ft', IMPERIAL],
-    ['-1641', 'Enter -1,640 to 29,527 ft', IMPERIAL],
+    ['9000.1', 'Enter -500 to 9,000\u00a0m', METRIC],
+    ['-500.1', 'Enter -500 to 9,000\u00a0m', METRIC],
+    ['29528', 'Enter -1,640 to 29,527\u00a0ft', IMPERIAL],
+    ['-1641', 'Enter -1,640 to 29,527\u00a0ft', IMPERIAL],
   ])('height %j gives "%s"', (height, error, units) => {
     expect(evaluateDraft({ height }, units).height.result).toEqual({ error });
   });
@@ -164,7 +166,7 @@ describe('the km | m switch', () => {
 
   test('is suggested when metres are typed as kilometres', () => {
     expect(evaluateDraft({ distance: '2000' }).distance.result).toEqual({
-      error: 'Up to 500 km. For 2,000 m, switch to m',
+      error: 'Up to 500\u00a0km. For 2,000\u00a0m, switch to m',
     });
   });
 
