@@ -1,5 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo, TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  TextInput,
+} from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -28,6 +33,32 @@ export function getTexts(element: ReactTestInstance) {
 export function getFigure(label: string) {
   const group = screen.getByLabelText(new RegExp(`^${label} (-?\\d|none)`));
   return getTexts(group).find(text => /^[-\d—]/.test(text));
+}
+
+export function getFieldValue(label: string): string {
+  return screen.getByLabelText(label).props.value;
+}
+
+export function getSelectedOption(label: string): string {
+  if (Platform.OS === 'ios') {
+    const field = screen.getByLabelText(new RegExp(`^${label}, `));
+    return getLabel(field).slice(`${label}, `.length);
+  }
+  const { items, selected } = screen.getByLabelText(label).props;
+  return items[selected].label;
+}
+
+function getCellTop(element: ReactTestInstance): number {
+  return (
+    StyleSheet.flatten(element.props.style)?.top ?? getCellTop(element.parent!)
+  );
+}
+
+/** FlashList leaves recycled cells in their old tree order, and positions them with `top`. */
+export function sortByListPosition(elements: ReactTestInstance[]) {
+  return [...elements].sort(
+    (first, second) => getCellTop(first) - getCellTop(second),
+  );
 }
 
 export function getWaypointRows() {
@@ -68,9 +99,12 @@ export function getHighPointText() {
 }
 
 export function getAnnouncements() {
-  return jest
-    .mocked(AccessibilityInfo.announceForAccessibility)
-    .mock.calls.map(([message]) => message);
+  return [
+    AccessibilityInfo.announceForAccessibility,
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ].flatMap(announce =>
+    jest.mocked(announce).mock.calls.map(([message]) => message),
+  );
 }
 
 /** The label of the field on which the app last called `focus`. */

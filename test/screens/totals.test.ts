@@ -1,0 +1,204 @@
+import { screen } from '@testing-library/react-native';
+import { buildRoute, buildWalk } from '../support/factories';
+import {
+  getFigure,
+  getLabel,
+  getLabels,
+  getTexts,
+  queryButton,
+  queryDrawing,
+  queryHeading,
+} from '../support/screenQueries';
+import { pressButton, pressRadio } from '../support/userActions';
+import { buildWalkedRidgeLoop, logWalk, renderTab } from '../support/userFlows';
+
+const NO_PROFILE = { routeLengthM: 0, routeAscentM: 0, routeDescentM: 0 };
+
+/** Adds a 4 km walk of five hours on another route in December 2024. */
+function buildTwoRoutes() {
+  const { routes, waypoints, walks } = buildWalkedRidgeLoop();
+  return {
+    routes: [buildRoute({ id: 'quarry', name: 'Quarry path' }), ...routes],
+    waypoints,
+    walks: [
+      ...walks,
+      buildWalk({
+        routeId: 'quarry',
+        date: '2024-12-01',
+        durationS: 18_000,
+        routeLengthM: 4000,
+        routeAscentM: 900,
+      }),
+    ],
+  };
+}
+
+function renderTotals() {
+  return renderTab('Totals', buildTwoRoutes());
+}
+
+function getMonthLabels() {
+  return screen.getAllByRole('radio', { name: /^\w+ \d{4}, / }).map(getLabel);
+}
+
+test('the empty state leads to Routes', async () => {
+  await renderTab('Totals');
+
+  await pressButton('Go to routes');
+
+  expect(screen.getByRole('tab', { name: 'Routes' })).toBeSelected();
+});
+
+describe('cards', () => {
+  test('Total hours has the exact time and the walk count', async () => {
+    await renderTab('Totals', buildWalkedRidgeLoop());
+
+    expect(getTexts(screen.getByLabelText(/^Total hours/))).toEqual([
+      'Total hours',
+      '4.1 h',
+      '4 h 05 min over 2 walks',
+    ]);
+  });
+
+  test('the biggest ascent names its route and date', async () => {
+    await renderTotals();
+
+    expect(getLabels(/^Biggest/)).toEqual([
+      'Biggest single ascent 900 metres, Quarry path, 1 Dec 2024',
+    ]);
+  });
+
+  test('a walk logged later is added', async () => {
+    await renderTotals();
+    await pressButton(/^Ridge loop, .*%$/);
+    await logWalk();
+
+    await pressButton('Back');
+
+    expect(getFigure('Total distance')).toBe('28.00 km');
+  });
+});
+
+describe('monthly bars', () => {
+  test('cover this month and the eleven before', async () => {
+    await renderTotals();
+
+    const labels = getMonthLabels();
+    expect(labels).toHaveLength(12);
+    expect([labels[0], labels[11]]).toEqual([
+      'May 2025, 0 walks, 0 kilometres',
+      'April 2026, 1 walk, 8 kilometres',
+    ]);
+  });
+
+  test.each([
+    ['Ascent', '580 metres'],
+    ['Descent', '600 metres'],
+    ['Hours', '1.9 hours'],
+  ])('switch to %s', async (metric, figure) => {
+    await renderTotals();
+
+    await pressRadio(metric);
+
+    expect(getMonthLabels()[11]).toBe(`April 2026, 1 walk, ${figure}`);
+  });
+
+  test('tapping a bar reads it out', async () => {
+    await renderTotals();
+
+    await pressRadio(/^March 2026/);
+
+    expect(screen.getByText('March 2026 · 1 walk')).toBeOnTheScreen();
+  });
+
+  test('page back as far as the oldest walk', async () => {
+    await renderTotals();
+
+    await pressButton('Earlier months');
+
+    expect(getMonthLabels()).toContain('December 2024, 1 walk, 4 kilometres');
+    expect(queryButton('Earlier months')).toBeDisabled();
+  });
+
+  test('page forward as far as this month', async () => {
+    await renderTotals();
+    await pressButton('Earlier months');
+
+    await pressButton('Later months');
+
+    expect(screen.getByText('Last 12 months')).toBeOnTheScreen();
+    expect(queryButton('Later months')).toBeDisabled();
+  });
+});
+
+describe('Distance by route', () => {
+  test('ranks the routes with their shares', async () => {
+    await renderTotals();
+
+    expect(getLabels(/%$/)).toEqual([
+      'Ridge loop, 16 kilometres, 80%',
+      'Quarry path, 4 kilometres, 20%',
+    ]);
+  });
+
+  test('a row opens its route', async () => {
+    await renderTotals();
+
+    await pressButton(/^Quarry path, .*%$/);
+
+    expect(queryHeading('Quarry path')).toBeOnTheScreen();
+  });
+});
+
+test('walks without distance show hours, flat bars and no ranking', async () => {
+  await renderTab('Totals', {
+    routes: [buildRoute()],
+    walks: [buildWalk(NO_PROFILE)],
+  });
+
+  expect(getFigure('Total hours')).toBe('2.2 h');
+  expect(queryDrawing('bar-2026-03').props.height).toBe(0);
+  expect(screen.getByText('No climbs yet')).toBeOnTheScreen();
+  expect(screen.getByText(/^No distance yet/)).toBeOnTheScreen();
+});
+
+describe('Walking hours', () => {
+  async function openWalkingHours() {
+    await renderTotals();
+    await pressButton(/^Total hours \d/);
+  }
+
+  test('shows this month, the average and the longest walk', async () => {
+    await openWalkingHours();
+
+    expect(
+      ['This month', 'Average walk', 'Longest walk'].map(getFigure),
+    ).toEqual(['1.9 h', '3:02', '5:00']);
+  });
+
+  test('shows hours by year', async () => {
+    await openWalkingHours();
+
+    expect(getLabels(/^\d{4}, /)).toEqual([
+      '2026, 4 hours 5 minutes',
+      '2024, 5 hours 0 minutes',
+    ]);
+  });
+
+  test('ranks the routes by hours', async () => {
+    await openWalkingHours();
+
+    expect(getLabels(/%$/)).toEqual([
+      'Quarry path, 5 hours 0 minutes, 55%',
+      'Ridge loop, 4 hours 5 minutes, 45%',
+    ]);
+  });
+
+  test('Longest walk opens that walk', async () => {
+    await openWalkingHours();
+
+    await pressButton(/^Longest walk \d/);
+
+    expect(queryButton('Date, Sun 1 Dec 2024')).toBeOnTheScreen();
+  });
+});
