@@ -78,11 +78,3 @@ export async function dragBy(
   await touch.moveTo({ x: start.x + x, y: start.y + y });
   await touch.release();
 }
-
-/** Two taps at one position, with no wait for the first one's result. */
-export async function doubleTap(locator: Locator): Promise<void> {
-  const { x, y } = await getCenter(locator);
-  const { touchscreen } = locator.page();
-  await touchscreen.tap(x, y);
-  await touchscreen.tap(x, y);
-}
