@@ -59,13 +59,14 @@ const idSchema = z
     describeRequirement('1 to 64 letters, digits, hyphens or underscores'),
   )
   .regex(/^[\w-]{1,64}$/);
+// `.datetime()` would compile its pattern again for every row.
 const timestampSchema = z
   .string(
     describeRequirement(
       'a UTC date and time, such as 2026-10-18T09:30:00.000Z',
     ),
   )
-  .datetime();
+  .regex(z.datetimeRegex({}));
 
 const routeSchema = z.object(
   {
