@@ -32,7 +32,7 @@ describe('a database that fails to open', () => {
 
     expect(queryHeading(OPEN_FAILURE)).toBeOnTheScreen();
     expect(screen.getAllByRole('button').map(getLabel)).toEqual(['Try again']);
-    expect(screen.queryByRole('tab')).toBeNull();
+    expect(screen.queryByLabelText('Routes')).toBeNull();
   });
 
   test('Try again opens the stored routes', async () => {

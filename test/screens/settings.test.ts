@@ -114,6 +114,14 @@ describe('a German device', () => {
 });
 
 describe('Export all data', () => {
+  test('is disabled while there are no routes', async () => {
+    await renderTab('Settings');
+
+    expect(
+      queryButton('Export all data, Nothing to export yet'),
+    ).toBeDisabled();
+  });
+
   test('shares a file that holds every row', async () => {
     const dataSet = buildWalkedRidgeLoop();
     const { files } = await renderTab('Settings', dataSet);
@@ -129,7 +137,7 @@ describe('Export all data', () => {
   });
 
   test('a failed share shows a message and deletes the file', async () => {
-    const { files } = await renderTab('Settings');
+    const { files } = await renderTab('Settings', buildRidgeLoop());
     files.shareExport.mockRejectedValue(new Error('No receiver'));
 
     await pressButton('Export all data');
@@ -139,7 +147,7 @@ describe('Export all data', () => {
   });
 
   test('a share sheet that never answers does not block the next export', async () => {
-    const { files } = await renderTab('Settings');
+    const { files } = await renderTab('Settings', buildRidgeLoop());
     files.shareExport.mockReturnValue(new Promise(() => undefined));
     await pressButton('Export all data');
 

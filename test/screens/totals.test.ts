@@ -46,7 +46,7 @@ test('the empty state leads to Routes', async () => {
 
   await pressButton('Go to routes');
 
-  expect(screen.getByRole('tab', { name: 'Routes' })).toBeSelected();
+  expect(screen.getByLabelText('Routes')).toBeSelected();
 });
 
 describe('cards', () => {

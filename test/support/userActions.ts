@@ -28,7 +28,7 @@ export function pressCheckbox(name: Name) {
 }
 
 export function openTab(name: 'Routes' | 'Totals' | 'Settings') {
-  return pressElement(screen.getByRole('tab', { name }));
+  return pressElement(screen.getByLabelText(name));
 }
 
 export async function enterText(label: string, text: string) {
