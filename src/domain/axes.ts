@@ -33,5 +33,9 @@ export function createRoundAxis(range: Range, maxCount: number): Axis {
 
 /** An upper bound for the width of `text` in the system font. SVG text cannot be measured before layout. */
 export function estimateTextWidth(text: string, fontSize: number): number {
-  return Math.ceil(text.length * fontSize * 0.6);
+  const narrowCount = text.match(/[\s.,·]/g)?.length ?? 0;
+  const wideCount = text.match(/m/g)?.length ?? 0;
+  return Math.ceil(
+    (text.length * 0.62 + (wideCount - narrowCount) * 0.3) * fontSize,
+  );
 }

@@ -1,5 +1,6 @@
 import type { ProfilePoint, Waypoint } from './entities';
 import type { Figure, Formatter } from './formatter';
+import { formatScaledInteger } from './numberFormat';
 import { computeStatsSoFar, type ProfileStats } from './profile';
 
 /** The distance of the point at `index`, with a third decimal if two would match a neighbour's. */
@@ -60,7 +61,9 @@ export function readWaypoint(
   const { ascentM, descentM } = computeStatsSoFar(waypoints, index);
   const height = formatHeight(heightM);
   const distance = formatPointDistance(waypoints, index, formatter);
-  const name = label ?? `Waypoint ${index + 1}`;
+  const name =
+    label ??
+    `Waypoint ${formatScaledInteger(index + 1, 0, formatter.separators)}`;
   return {
     position: `${height.text} · ${distance.text}`,
     name,

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import {
   toastDismissed,
+  type LinkAction,
   type Toast,
   type ToastAction,
 } from '../store/toastSlice';
@@ -13,30 +14,44 @@ const MESSAGE_DURATION_MS = 4_000;
 /** Long enough to reach the action with a screen reader. */
 const ACTION_DURATION_MS = 10_000;
 
+const LINK_LABELS = {
+  editDistance: 'Edit distance',
+  reviewWalks: 'Review walks',
+};
+
 export interface VisibleToast extends Pick<Toast, 'tone' | 'message'> {
   action?: { label: string; onPress(): void };
 }
 
-export function useToast(): VisibleToast | null {
+function isLinkAction(action?: ToastAction): action is LinkAction {
+  return action?.type === 'editDistance' || action?.type === 'reviewWalks';
+}
+
+/** A sheet does not show a toast that opens another screen, which would cover or replace its form. */
+export function useToast(isInSheet: boolean): VisibleToast | null {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const toast = useAppSelector(state => state.toast);
-  if (toast === null) {
+  if (toast === null || (isInSheet && isLinkAction(toast.action))) {
     return null;
   }
 
-  function bindAction(action: ToastAction): VisibleToast['action'] {
-    if (action.type !== 'editDistance') {
-      return { label: 'Undo', onPress: () => dispatch(undoChange(action)) };
+  function openLink(action: LinkAction): void {
+    dispatch(toastDismissed());
+    if (action.type === 'editDistance') {
+      navigation.navigate('WaypointEditor', {
+        routeId: action.waypoint.routeId,
+        waypointId: action.waypoint.id,
+      });
+    } else {
+      navigation.navigate('ReviewWalks', { routeId: action.routeId });
     }
-    return {
-      label: 'Edit distance',
-      onPress: () =>
-        navigation.navigate('WaypointEditor', {
-          routeId: action.waypoint.routeId,
-          waypointId: action.waypoint.id,
-        }),
-    };
+  }
+
+  function bindAction(action: ToastAction): VisibleToast['action'] {
+    return isLinkAction(action)
+      ? { label: LINK_LABELS[action.type], onPress: () => openLink(action) }
+      : { label: 'Undo', onPress: () => dispatch(undoChange(action)) };
   }
 
   return { ...toast, action: toast.action && bindAction(toast.action) };

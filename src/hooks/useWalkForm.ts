@@ -13,19 +13,17 @@ import {
 import { useServices } from '../services/ServicesContext';
 import { readClock } from '../store/startupThunks';
 import { useAppDispatch } from './storeHooks';
+import type { RepeatableForm } from './useFormSheet';
 import { useToday } from './useToday';
 
-export interface WalkFormState {
+export interface WalkFormState extends RepeatableForm<WalkFields> {
   draft: WalkDraft;
-  isChanged: boolean;
+
   visibleErrors: WalkErrors;
   changeDraft(changes: Partial<WalkDraft>): void;
-  /** Reads the clock. Returns the fields, or shows the errors and returns `undefined`. */
-  validateForm(): WalkFields | undefined;
-  /** Empties every field but the date. */
-  resetForm(): void;
 }
 
+/** Validating reads the clock, and resetting keeps the date. */
 export function useWalkForm(editedWalk?: Walk): WalkFormState {
   const dispatch = useAppDispatch();
   const { getCurrentTime } = useServices();
@@ -37,6 +35,8 @@ export function useWalkForm(editedWalk?: Walk): WalkFormState {
   );
   const [draft, setDraft] = useState(initialDraft);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const [hasSaved, setHasSaved] = useState(false);
+  const isChanged = !shallowEqual(draft, initialDraft);
   const isDateChanged = draft.date !== initialDraft.date;
 
   function validateForm(): WalkFields | undefined {
@@ -49,11 +49,13 @@ export function useWalkForm(editedWalk?: Walk): WalkFormState {
     const emptyDraft = createWalkDraft(draft.date);
     setInitialDraft(emptyDraft);
     setDraft(emptyDraft);
+    setHasSaved(true);
   }
 
   return {
     draft,
-    isChanged: !shallowEqual(draft, initialDraft),
+    isChanged,
+    isAwaitingNext: hasSaved && !isChanged,
     // Stepping to a future date is reported at once; the other errors wait for Save.
     visibleErrors: areErrorsVisible
       ? (parseWalkDraft(draft, today, editedWalk).error ?? {})

@@ -10,9 +10,12 @@ import {
 import { distanceInputUnitChanged } from '../store/sessionSlice';
 import { useAppDispatch, useAppSelector } from './storeHooks';
 import { useFormatter } from './useFormatter';
+import type { RepeatableForm } from './useFormSheet';
 
-export interface WaypointFormState extends WaypointForm {
+export interface WaypointFormState
+  extends WaypointForm, RepeatableForm<WaypointFields> {
   label: string;
+
   distanceUnit: LengthUnit;
   heightUnit: LengthUnit;
   otherWaypoints: readonly Waypoint[];
@@ -21,9 +24,6 @@ export interface WaypointFormState extends WaypointForm {
   /** `undefined` in imperial, which has one distance unit. */
   toggleDistanceUnit?: () => void;
   changeDraft(changes: Partial<WaypointDraft>): void;
-  /** Returns the fields, or shows the errors and returns `undefined`. */
-  validateForm(): WaypointFields | undefined;
-  resetForm(): void;
 }
 
 export function useWaypointForm(
@@ -43,6 +43,8 @@ export function useWaypointForm(
   const [draft, setDraft] = useState(initialDraft);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
 
+  const [hasSaved, setHasSaved] = useState(false);
+
   const isMetric = displayUnit === KILOMETRE;
   const distanceUnit = isMetric && isInMetres ? METRE : displayUnit;
   const otherWaypoints = useMemo(
@@ -60,6 +62,7 @@ export function useWaypointForm(
   return {
     ...form,
     label: draft.label,
+    isAwaitingNext: hasSaved && !form.isChanged,
     distanceUnit,
     heightUnit,
     otherWaypoints,
@@ -72,6 +75,9 @@ export function useWaypointForm(
       setAreErrorsVisible(form.result.value === undefined);
       return form.result.value;
     },
-    resetForm: () => setDraft(initialDraft),
+    resetForm: () => {
+      setDraft(initialDraft);
+      setHasSaved(true);
+    },
   };
 }

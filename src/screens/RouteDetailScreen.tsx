@@ -54,6 +54,7 @@ export function RouteDetailScreen({
       }
       footer={
         <RouteActions
+          hasProfile={stats.hasProfile}
           onAddWaypoint={addWaypoint}
           onLogWalk={() => navigation.navigate('WalkEditor', { routeId })}
         />
@@ -62,7 +63,11 @@ export function RouteDetailScreen({
       <ScrollView contentContainerStyle={LAYOUT.screenContent}>
         <View style={LAYOUT.stack}>
           {stats.hasProfile ? (
-            <InteractiveProfile waypoints={waypoints} stats={stats} />
+            <InteractiveProfile
+              waypoints={waypoints}
+              stats={stats}
+              onEdit={waypointActions.onEdit}
+            />
           ) : (
             <Surface>
               <ProfilePlaceholder />

@@ -7,9 +7,8 @@ import { WalkInputs } from '../components/walks/WalkInputs';
 import { formatDate } from '../domain/dates';
 import { takeSnapshot } from '../domain/walkHistory';
 import { useAppDispatch } from '../hooks/storeHooks';
-import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useEditedRow } from '../hooks/useEditedRow';
-import { useExclusiveTask } from '../hooks/useExclusiveTask';
+import { useFormSheet } from '../hooks/useFormSheet';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import { useToday } from '../hooks/useToday';
 import { useWalkForm } from '../hooks/useWalkForm';
@@ -26,58 +25,37 @@ export function WalkEditorSheet({
   const { route, waypoints, walks } = useRouteRecord(params.routeId);
   const editedWalk = useEditedRow(walks, params.walkId);
   const form = useWalkForm(editedWalk);
-  const guard = useDiscardGuard(form.isChanged);
-  const { runTask } = useExclusiveTask();
+  const { guard, saveAndClose, saveAndContinue, writeAndClose } = useFormSheet(
+    form,
+    fields =>
+      editedWalk
+        ? saveWalks(route.id, [{ ...editedWalk, ...fields }])
+        : insertWalk(route.id, fields),
+  );
 
-  function submitForm(onSaved: () => void): void {
-    runTask(async () => {
-      const fields = form.validateForm();
-      if (
-        fields &&
-        (await dispatch(
-          editedWalk
-            ? saveWalks(route.id, [{ ...editedWalk, ...fields }])
-            : insertWalk(route.id, fields),
-        ))
-      ) {
-        onSaved();
-      }
-    });
-  }
-
-  function startAnotherWalk(): void {
-    dispatch(
-      showSuccess(`Walk on ${formatDate(form.draft.date, today)} saved`),
+  function saveAndLogAnother(): void {
+    saveAndContinue(() =>
+      dispatch(
+        showSuccess(`Walk on ${formatDate(form.draft.date, today)} saved`),
+      ),
     );
-    form.resetForm();
-  }
-
-  async function removeAndClose(): Promise<void> {
-    if (editedWalk && (await dispatch(removeWalk(editedWalk)))) {
-      guard.leaveSheet();
-    }
   }
 
   const secondaryAction = editedWalk ? (
     <LinkButton
       label="Delete walk"
       color="danger"
-      onPress={() => runTask(removeAndClose)}
+      onPress={() => writeAndClose(removeWalk(editedWalk))}
     />
   ) : (
-    <LinkButton
-      label="Save and log another"
-      onPress={() => submitForm(startAnotherWalk)}
-    />
+    <LinkButton label="Save and log another" onPress={saveAndLogAnother} />
   );
 
   return (
     <Sheet
       title={editedWalk ? 'Edit walk' : 'Log walk'}
       guard={guard}
-      footer={
-        <Button label="Save" onPress={() => submitForm(guard.leaveSheet)} />
-      }
+      footer={<Button label="Save" onPress={saveAndClose} />}
       secondaryAction={secondaryAction}
     >
       <SnapshotSummary

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, View, type TextInput } from 'react-native';
 import { Button } from '../components/common/Button';
 import { LinkButton } from '../components/common/LinkButton';
@@ -6,15 +6,12 @@ import { Sheet } from '../components/common/Sheet';
 import { DraftProfilePreview } from '../components/waypoints/DraftProfilePreview';
 import { WaypointInputs } from '../components/waypoints/WaypointInputs';
 import { createDraftProfile } from '../domain/draftProfile';
-import { useAppDispatch } from '../hooks/storeHooks';
-import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useEditedRow } from '../hooks/useEditedRow';
-import { useExclusiveTask } from '../hooks/useExclusiveTask';
+import { useFormSheet } from '../hooks/useFormSheet';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { useWaypointForm } from '../hooks/useWaypointForm';
 import type { ScreenProps } from '../navigation/routeParams';
-import { orderWarningDismissed } from '../store/toastSlice';
 import {
   insertWaypoint,
   removeWaypoint,
@@ -25,47 +22,24 @@ import { LAYOUT } from '../styles/layout';
 export function WaypointEditorSheet({
   route: { params },
 }: ScreenProps<'WaypointEditor'>): ReactElement {
-  const dispatch = useAppDispatch();
   const { waypoints } = useRouteRecord(params.routeId);
   const editedWaypoint = useEditedRow(waypoints, params.waypointId);
   const form = useWaypointForm(waypoints, editedWaypoint);
-  const guard = useDiscardGuard(form.isChanged);
-  const { runTask } = useExclusiveTask();
+  const { guard, saveAndClose, saveAndContinue, writeAndClose } = useFormSheet(
+    form,
+    fields =>
+      editedWaypoint
+        ? saveWaypoint({ ...editedWaypoint, ...fields })
+        : insertWaypoint(params.routeId, fields),
+  );
   const { isStacked } = useScreenLayout();
   const distanceRef = useRef<TextInput>(null);
 
-  // The warning's "Edit distance" must not retarget a sheet that is already open.
-  useEffect(() => {
-    dispatch(orderWarningDismissed());
-  }, [dispatch]);
-
-  function submitForm(onSaved: () => void): void {
-    runTask(async () => {
-      const fields = form.validateForm();
-      if (fields === undefined) {
-        return;
-      }
-      const write = editedWaypoint
-        ? saveWaypoint({ ...editedWaypoint, ...fields })
-        : insertWaypoint(params.routeId, fields);
-      if (await dispatch(write)) {
-        onSaved();
-      }
-    });
-  }
-
-  const saveAndClose = (): void => submitForm(guard.leaveSheet);
-  const saveAndAddNext = (): void =>
-    submitForm(() => {
-      form.resetForm();
+  function saveAndAddNext(): void {
+    saveAndContinue(() => {
       distanceRef.current?.focus();
       AccessibilityInfo.announceForAccessibility('Waypoint saved');
     });
-
-  async function removeAndClose(): Promise<void> {
-    if (editedWaypoint && (await dispatch(removeWaypoint(editedWaypoint)))) {
-      guard.leaveSheet();
-    }
   }
 
   function getActions(): {
@@ -79,7 +53,7 @@ export function WaypointEditorSheet({
           <LinkButton
             label="Delete waypoint"
             color="danger"
-            onPress={() => runTask(removeAndClose)}
+            onPress={() => writeAndClose(removeWaypoint(editedWaypoint))}
           />
         ),
       };

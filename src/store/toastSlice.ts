@@ -12,8 +12,12 @@ export type UndoAction = { routeId: string } & (
   | { type: 'revertSnapshots'; changes: readonly SnapshotChange[] }
 );
 
-export type ToastAction =
-  UndoAction | { type: 'editDistance'; waypoint: Waypoint };
+/** Opens a screen. */
+export type LinkAction =
+  | { type: 'editDistance'; waypoint: Waypoint }
+  | { type: 'reviewWalks'; routeId: string };
+
+export type ToastAction = UndoAction | LinkAction;
 
 export interface Toast {
   tone: 'success' | 'warning';
@@ -27,13 +31,10 @@ export const toastSlice = createSlice({
   reducers: {
     toastShown: (_state, { payload }: PayloadAction<Toast>) => payload,
     toastDismissed: () => null,
-    orderWarningDismissed: state =>
-      state?.action?.type === 'editDistance' ? null : state,
   },
 });
 
-export const { toastShown, toastDismissed, orderWarningDismissed } =
-  toastSlice.actions;
+export const { toastShown, toastDismissed } = toastSlice.actions;
 
 export function showSuccess(
   message: string,

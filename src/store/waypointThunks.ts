@@ -1,6 +1,9 @@
 import type { Waypoint, WaypointFields } from '../domain/entities';
+import { findOutdatedWalks } from '../domain/walkHistory';
 import { commitWrite, type WriteThunk } from './commitWrite';
 import { waypointRemoved, waypointSaved } from './recordsSlice';
+import { getProfileStats, selectRouteRecord } from './selectors';
+import type { RootState } from './store';
 import { showSuccess, type UndoAction } from './toastSlice';
 
 export function insertWaypointRow(
@@ -29,11 +32,37 @@ export function insertWaypoint(
     );
 }
 
+function countOutdatedWalks(state: RootState, routeId: string): number {
+  const record = selectRouteRecord(state, routeId);
+  return record
+    ? findOutdatedWalks(record.walks, getProfileStats(record.waypoints)).length
+    : 0;
+}
+
+/** An edit usually repairs a typo, so it offers to repair the walks that it outdates as well. */
 export function saveWaypoint(waypoint: Waypoint): WriteThunk {
-  return commitWrite(
-    repository => repository.saveWaypoint(waypoint),
-    waypointSaved(waypoint),
-  );
+  return async (dispatch, getState) => {
+    const { routeId } = waypoint;
+    const previousCount = countOutdatedWalks(getState(), routeId);
+    const isCommitted = await dispatch(
+      commitWrite(
+        repository => repository.saveWaypoint(waypoint),
+        waypointSaved(waypoint),
+      ),
+    );
+    if (
+      isCommitted &&
+      countOutdatedWalks(getState(), routeId) > previousCount
+    ) {
+      dispatch(
+        showSuccess('Saved. Logged walks keep their old figures.', {
+          type: 'reviewWalks',
+          routeId,
+        }),
+      );
+    }
+    return isCommitted;
+  };
 }
 
 export function removeWaypoint(waypoint: Waypoint): WriteThunk {

@@ -11,6 +11,8 @@ import { BORDER_WIDTH, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { HeightChange } from '../common/HeightChange';
+import { IconButton } from '../common/IconButton';
+import { PencilIcon } from '../common/icons';
 import { NO_SELECTION } from './ChartMarker';
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -19,13 +21,13 @@ const HINT = 'Slide along the profile to read each waypoint';
 function ReadingLines({ reading }: { reading: WaypointReading }): ReactElement {
   return (
     <>
-      <View style={LAYOUT.spread}>
+      <View style={[LAYOUT.spread, styles.besideButton]}>
         <AppText variant="bodyStrong">{reading.position}</AppText>
         <AppText variant="secondary" numberOfLines={1} style={styles.name}>
           {reading.name}
         </AppText>
       </View>
-      <View style={LAYOUT.wrap}>
+      <View style={[LAYOUT.wrap, styles.besideButton]}>
         <AppText variant="secondary">So far</AppText>
         <HeightChange
           direction="ascent"
@@ -45,6 +47,8 @@ function ReadingLines({ reading }: { reading: WaypointReading }): ReactElement {
 interface ChartReadoutProps {
   waypoints: readonly Waypoint[];
   summary: string;
+  chartHeight: number;
+  onEdit(waypoint: Waypoint): void;
   selectedIndex: SharedValue<number>;
   /** The chart. As a child it does not render again when the selection changes. */
   children: ReactNode;
@@ -54,6 +58,8 @@ interface ChartReadoutProps {
 export function ChartReadout({
   waypoints,
   summary,
+  chartHeight,
+  onEdit,
   selectedIndex,
   children,
 }: ChartReadoutProps): ReactElement {
@@ -81,34 +87,46 @@ export function ChartReadout({
   }
 
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={`Profile: ${summary}`}
-      aria-valuemin={0}
-      aria-valuemax={waypoints.length}
-      aria-valuenow={index + 1}
-      aria-valuetext={reading?.spoken ?? 'No waypoint selected'}
-      accessibilityActions={STEP_ACTIONS}
-      onAccessibilityAction={handleStep}
-    >
-      {children}
+    <>
       <View
-        style={[
-          styles.readout,
-          {
-            borderColor: colors.divider,
-            minHeight: 48 * fontScale + 2 * SPACING.sm,
-          },
-        ]}
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={`Profile: ${summary}`}
+        aria-valuemin={0}
+        aria-valuemax={waypoints.length}
+        aria-valuenow={index + 1}
+        aria-valuetext={reading?.spoken ?? 'No waypoint selected'}
+        accessibilityActions={STEP_ACTIONS}
+        onAccessibilityAction={handleStep}
       >
-        {reading ? (
-          <ReadingLines reading={reading} />
-        ) : (
-          <AppText variant="secondary">{HINT}</AppText>
-        )}
+        {children}
+        <View
+          style={[
+            styles.readout,
+            {
+              borderColor: colors.divider,
+              minHeight: 48 * fontScale + 2 * SPACING.sm,
+            },
+          ]}
+        >
+          {reading ? (
+            <ReadingLines reading={reading} />
+          ) : (
+            <AppText variant="secondary">{HINT}</AppText>
+          )}
+        </View>
       </View>
-    </View>
+      {reading && (
+        <View style={[styles.editButton, { top: chartHeight }]}>
+          <IconButton
+            label="Edit this waypoint"
+            glyph={PencilIcon}
+            hasBadge
+            onPress={() => onEdit(waypoints[index])}
+          />
+        </View>
+      )}
+    </>
   );
 }
 
@@ -120,5 +138,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80, textAlign: 'right' },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 48 },
+  besideButton: { paddingRight: SPACING.xxl },
+  editButton: { position: 'absolute', right: SPACING.xs },
 });

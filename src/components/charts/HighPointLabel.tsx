@@ -26,7 +26,7 @@ export function HighPointLabel({
   const { formatHeight, formatLength } = useFormatter();
   const text = `${formatHeight(point.heightM).text} · ${formatLength(point.distanceM).text}`;
   const summit = projectPoint(point, scale);
-  const labelWidth = estimateTextWidth(text, fontSize) + SPACING.sm;
+  const labelWidth = estimateTextWidth(text, fontSize) + SPACING.md;
   const labelHeight = fontSize * 2;
   const x = clampLabelCenter(
     summit.x,

@@ -19,12 +19,14 @@ const CHART_HEIGHT = 236;
 interface InteractiveProfileProps {
   waypoints: readonly Waypoint[];
   stats: ProfileStats;
+  onEdit(waypoint: Waypoint): void;
 }
 
 /** The profile chart, where sliding or tapping selects the nearest waypoint. */
 export function InteractiveProfile({
   waypoints,
   stats,
+  onEdit,
 }: InteractiveProfileProps): ReactElement {
   const formatter = useFormatter();
   const layout = useProfileChartLayout(stats, CHART_HEIGHT);
@@ -67,6 +69,8 @@ export function InteractiveProfile({
   return (
     <Surface>
       <ChartReadout
+        chartHeight={CHART_HEIGHT}
+        onEdit={onEdit}
         waypoints={waypoints}
         summary={describeProfile(waypoints, stats, formatter)}
         selectedIndex={selectedIndex}

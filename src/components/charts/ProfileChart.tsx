@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G } from 'react-native-svg';
+import Svg, { Circle, G, Rect } from 'react-native-svg';
 import type { ProfilePoint } from '../../domain/entities';
 import type { ProfileStats } from '../../domain/profile';
 import {
@@ -19,6 +19,8 @@ import { ValueAxis } from './ValueAxis';
 
 /** With less width for each point, the dots are left out and the line is thinner. */
 const MIN_WIDTH_PER_DOT = 10;
+/** A narrower slope gets a band behind it, so that it can be found on a long route. */
+const MIN_HIGHLIGHT_WIDTH = 12;
 
 interface ProfileChartProps {
   /** At least two. */
@@ -40,8 +42,23 @@ function SlopeHighlight({
     layout.scale,
     layout.plot.bottom,
   );
+  const { colors } = useTheme();
+  const { plot, scale } = layout;
+  const startX = projectPoint(points[slope.startIndex], scale).x;
+  const endX = projectPoint(points[slope.endIndex], scale).x;
   return (
     <>
+      {endX - startX < MIN_HIGHLIGHT_WIDTH && (
+        <Rect
+          x={(startX + endX - MIN_HIGHLIGHT_WIDTH) / 2}
+          y={plot.top}
+          width={MIN_HIGHLIGHT_WIDTH}
+          height={plot.bottom - plot.top}
+          rx={3}
+          fill={colors[slope.direction]}
+          opacity={0.25}
+        />
+      )}
       <ProfileArea path={area} color={slope.direction} />
       <ProfileLine
         testID="highlighted-slope"

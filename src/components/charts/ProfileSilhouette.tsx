@@ -80,7 +80,10 @@ export const ProfileSilhouette = memo(function ProfileSilhouetteView({
             />
           </>
         )}
-        <SummitDot {...projectPoint(dotPoint, scale)} radius={DOT_RADIUS} />
+        <SummitDot
+          {...projectPoint(dotPoint, scale)}
+          radius={draftIndex === undefined ? DOT_RADIUS : DOT_RADIUS + 1.5}
+        />
       </Svg>
     </View>
   );

@@ -119,7 +119,7 @@ export function Sheet({
         </Animated.View>
       </KeyboardAvoidingView>
       <View style={[styles.toastArea, { top }]}>
-        <ToastHost />
+        <ToastHost isInSheet />
       </View>
       {guard?.isPromptOpen && (
         <DiscardPrompt

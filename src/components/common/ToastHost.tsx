@@ -16,11 +16,15 @@ import { LinkButton } from './LinkButton';
 const LONG_MESSAGE_LENGTH = 40;
 
 /** Every screen and sheet has a host, because a native modal would cover one at the root. */
-export function ToastHost(): ReactElement | null {
+export function ToastHost({
+  isInSheet = false,
+}: {
+  isInSheet?: boolean;
+}): ReactElement | null {
   const { colors } = useTheme();
   const layout = useScreenLayout();
   const isFocused = useIsFocused();
-  const toast = useToast();
+  const toast = useToast(isInSheet);
   if (toast === null || !isFocused) {
     return null;
   }

@@ -7,12 +7,15 @@ import { Button } from '../common/Button';
 import { FootprintsIcon, PlusIcon } from '../common/icons';
 
 interface RouteActionsProps {
+  /** Until the route has a profile, adding a waypoint is the main action. */
+  hasProfile: boolean;
   onAddWaypoint(): void;
   onLogWalk(): void;
 }
 
 /** The two pinned buttons. On a narrow screen they drop their icons and take the width that their labels need. */
 export function RouteActions({
+  hasProfile,
   onAddWaypoint,
   onLogWalk,
 }: RouteActionsProps): ReactElement {
@@ -21,13 +24,14 @@ export function RouteActions({
     <View style={styles.buttons}>
       <Button
         label="Add waypoint"
-        variant="secondary"
+        variant={hasProfile ? 'secondary' : 'primary'}
         glyph={isNarrow ? undefined : PlusIcon}
         onPress={onAddWaypoint}
         style={isNarrow ? LAYOUT.grow : styles.half}
       />
       <Button
         label="Log walk"
+        variant={hasProfile ? 'primary' : 'secondary'}
         glyph={isNarrow ? undefined : FootprintsIcon}
         onPress={onLogWalk}
         style={isNarrow ? LAYOUT.grow : styles.half}

@@ -7,6 +7,7 @@ import {
   type SlopeSummary,
 } from '../../domain/slopes';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { FigureStrip } from '../common/FigureStrip';
 import { HeightChangeTiles } from '../common/HeightChangeTiles';
 
@@ -22,7 +23,10 @@ export function RouteFigures({
   onOpenSlopes,
 }: RouteFiguresProps): ReactElement {
   const { formatLength, formatHeight, formatCount } = useFormatter();
+  const { isNarrow } = useScreenLayout();
   const summaries = summarizeSlopes(slopes);
+  // Where one caption would wrap, both break at the same point.
+  const separator = isNarrow || summaries.descent.count >= 10 ? '\n' : ' · ';
 
   function describeSlopes(
     { count, maxHeightChangeM }: SlopeSummary,
@@ -36,7 +40,7 @@ export function RouteFigures({
     }
     const max = formatHeight(maxHeightChangeM);
     return {
-      text: `${formatCount(count, noun)} · max\u00a0${max.text}`,
+      text: `${formatCount(count, noun)}${separator}max\u00a0${max.text}`,
       spoken: `${formatCount(count, noun)}, max ${max.spoken}`,
     };
   }

@@ -76,7 +76,7 @@ export function WaypointSummary({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   valuesInRow: {
     flexDirection: 'row-reverse',
     alignItems: 'center',
