@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import {
   toastDismissed,
   type LinkAction,
@@ -8,6 +7,7 @@ import {
   type ToastAction,
 } from '../store/toastSlice';
 import { undoChange } from '../store/undoThunks';
+import { announceMessage } from './announcements';
 import { useAppDispatch, useAppSelector } from './storeHooks';
 
 const MESSAGE_DURATION_MS = 4_000;
@@ -66,7 +66,7 @@ export function useToastLifecycle(): void {
     if (toast === null) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const timer = setTimeout(
       () => dispatch(toastDismissed()),
       toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,

@@ -13,6 +13,7 @@ import {
 import { useServices } from '../services/ServicesContext';
 import { readClock } from '../store/startupThunks';
 import { useAppDispatch } from './storeHooks';
+import { useErrorVisibility } from './useErrorVisibility';
 import type { RepeatableForm } from './useFormSheet';
 import { useToday } from './useToday';
 
@@ -34,16 +35,10 @@ export function useWalkForm(editedWalk?: Walk): WalkFormState {
       : createWalkDraft(toLocalDate(getCurrentTime())),
   );
   const [draft, setDraft] = useState(initialDraft);
-  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const { areErrorsVisible, acceptResult } = useErrorVisibility();
   const [hasSaved, setHasSaved] = useState(false);
   const isChanged = !shallowEqual(draft, initialDraft);
   const isDateChanged = draft.date !== initialDraft.date;
-
-  function validateForm(): WalkFields | undefined {
-    const { value } = parseWalkDraft(draft, dispatch(readClock()), editedWalk);
-    setAreErrorsVisible(value === undefined);
-    return value;
-  }
 
   function resetForm(): void {
     const emptyDraft = createWalkDraft(draft.date);
@@ -65,7 +60,8 @@ export function useWalkForm(editedWalk?: Walk): WalkFormState {
             : undefined,
         },
     changeDraft: changes => setDraft(current => ({ ...current, ...changes })),
-    validateForm,
+    validateForm: () =>
+      acceptResult(parseWalkDraft(draft, dispatch(readClock()), editedWalk)),
     resetForm,
   };
 }

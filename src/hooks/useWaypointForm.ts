@@ -9,6 +9,7 @@ import {
 } from '../domain/waypointForm';
 import { distanceInputUnitChanged } from '../store/sessionSlice';
 import { useAppDispatch, useAppSelector } from './storeHooks';
+import { useErrorVisibility } from './useErrorVisibility';
 import { useFormatter } from './useFormatter';
 import type { RepeatableForm } from './useFormSheet';
 
@@ -41,7 +42,7 @@ export function useWaypointForm(
     label: editedWaypoint?.label ?? '',
   };
   const [draft, setDraft] = useState(initialDraft);
-  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const { areErrorsVisible, acceptResult } = useErrorVisibility();
 
   const [hasSaved, setHasSaved] = useState(false);
 
@@ -71,10 +72,7 @@ export function useWaypointForm(
       ? () => dispatch(distanceInputUnitChanged(!isInMetres))
       : undefined,
     changeDraft: changes => setDraft(current => ({ ...current, ...changes })),
-    validateForm: () => {
-      setAreErrorsVisible(form.result.value === undefined);
-      return form.result.value;
-    },
+    validateForm: () => acceptResult(form.result),
     resetForm: () => {
       setDraft(initialDraft);
       setHasSaved(true);

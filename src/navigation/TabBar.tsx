@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import {
@@ -20,6 +20,9 @@ const TAB_GLYPHS: Record<keyof TabParams, LucideIcon> = {
   Totals: ChartColumnIcon,
   Settings: SettingsIcon,
 };
+
+/** iOS has no accessibility trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Unlike the default bar, its height grows with the text size. */
 export function TabBar({
@@ -45,7 +48,7 @@ export function TabBar({
         const color = isSelected ? 'ascent' : 'onSurfaceMuted';
 
         function handlePress(): void {
-          // The event scrolls the open tab's list to its top.
+          // On this event, a list with `useScrollToTop` returns to its top.
           navigation.emit({
             type: 'tabPress',
             target: key,
@@ -57,7 +60,7 @@ export function TabBar({
         return (
           <PressTarget
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             label={name}
             aria-selected={isSelected}
             onPress={handlePress}

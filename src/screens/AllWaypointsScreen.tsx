@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../components/common/Button';
 import { FieldError } from '../components/common/FieldError';
 import { getGroupPosition } from '../components/common/GroupedRow';
@@ -14,6 +14,7 @@ import { WaypointRow } from '../components/waypoints/WaypointRow';
 import type { Waypoint } from '../domain/entities';
 import { parseLength } from '../domain/lengthInput';
 import { findInsertionIndex } from '../domain/profile';
+import { useAnnouncement } from '../hooks/announcements';
 import { useFormatter } from '../hooks/useFormatter';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import { useWaypointActions } from '../hooks/useWaypointActions';
@@ -34,6 +35,8 @@ export function AllWaypointsScreen({
   const distanceError = /\d/.test(distanceText)
     ? parseLength(distanceText, distanceUnit, '').error
     : undefined;
+
+  useAnnouncement(distanceError);
 
   function scrollToDistance(text: string): void {
     setDistanceText(text);
@@ -77,7 +80,10 @@ export function AllWaypointsScreen({
       <RaisedRowProvider>
         <VirtualList
           ref={listRef}
-          keyboardDismissMode="on-drag"
+
+          // Any touch closes the keypad first: it would cover Undo, and a sheet cannot avoid one that is already open.
+          keyboardShouldPersistTaps="never"
+          onTouchStart={Keyboard.dismiss}
           data={waypoints}
           keyExtractor={waypoint => waypoint.id}
           CellRendererComponent={RowCell}

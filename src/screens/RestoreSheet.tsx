@@ -6,6 +6,7 @@ import { RowContent } from '../components/common/RowContent';
 import { Sheet } from '../components/common/Sheet';
 import { Surface } from '../components/common/Surface';
 import { RestoreSummary } from '../components/settings/RestoreSummary';
+import { useAnnouncement } from '../hooks/announcements';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';
 import type { ScreenProps } from '../navigation/routeParams';
@@ -18,6 +19,8 @@ export function RestoreSheet({
   const dispatch = useAppDispatch();
   const pendingRestore = useAppSelector(state => state.restore);
   const { isRunning, runTask } = useExclusiveTask();
+
+  useAnnouncement(pendingRestore?.preview.error);
 
   // Releases the file's rows.
   useEffect(

@@ -1,11 +1,12 @@
 import { useRef, type ReactElement } from 'react';
-import { AccessibilityInfo, View, type TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { Button } from '../components/common/Button';
 import { LinkButton } from '../components/common/LinkButton';
 import { Sheet } from '../components/common/Sheet';
 import { DraftProfilePreview } from '../components/waypoints/DraftProfilePreview';
 import { WaypointInputs } from '../components/waypoints/WaypointInputs';
 import { createDraftProfile } from '../domain/draftProfile';
+import { announceMessage } from '../hooks/announcements';
 import { useEditedRow } from '../hooks/useEditedRow';
 import { useFormSheet } from '../hooks/useFormSheet';
 import { useRouteRecord } from '../hooks/useRouteRecord';
@@ -38,7 +39,7 @@ export function WaypointEditorSheet({
   function saveAndAddNext(): void {
     saveAndContinue(() => {
       distanceRef.current?.focus();
-      AccessibilityInfo.announceForAccessibility('Waypoint saved');
+      announceMessage('Waypoint saved');
     });
   }
 

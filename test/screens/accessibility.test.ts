@@ -136,6 +136,15 @@ describe('announcements', () => {
     expect(getAnnouncements()).toEqual(['Enter a name']);
   });
 
+  test('a field error again when Save is refused again', async () => {
+    await renderApp();
+    await addRoute('');
+
+    await pressButton('Save');
+
+    expect(getAnnouncements()).toEqual(['Enter a name', 'Enter a name']);
+  });
+
   test('a toast, once, although it moves from the sheet to the screen', async () => {
     await renderRouteDetail();
     await pressElement(getWaypointRows()[1]);

@@ -3,6 +3,7 @@ import { buildWaypoint, buildWaypoints } from '../support/factories';
 import { onCommit } from '../support/renderApp';
 import {
   findRenderedElements,
+  getFieldValue,
   getFigure,
   getTexts,
   queryDrawing,
@@ -110,7 +111,9 @@ describe('sliding', () => {
 
     const renderedElements = await findRenderedElements(() => slideTo(THIRD_X));
 
-    const readoutElements = screen.getByRole('adjustable').findAll(() => true);
+    const readoutElements = screen
+      .getByTestId('chart-readout')
+      .findAll(() => true);
     expect(renderedElements).not.toHaveLength(0);
     expect(
       renderedElements.every(element => readoutElements.includes(element)),
@@ -118,6 +121,15 @@ describe('sliding', () => {
     expect(renderedElements.includes(queryDrawing('profile-chart'))).toBe(
       false,
     );
+  });
+
+  test('the readout opens its waypoint in the editor', async () => {
+    await renderRouteDetail();
+    await slideTo(THIRD_X);
+
+    await pressButton('Edit this waypoint');
+
+    expect(getFieldValue('Distance from start')).toBe('4');
   });
 
   test('an edit clears the selection', async () => {

@@ -62,6 +62,37 @@ describe('the notice', () => {
   });
 });
 
+describe('the toast after editing a waypoint', () => {
+  async function editLastWaypoint(fieldLabel, text) {
+    await renderRouteDetail(buildWalkedRidgeLoop());
+    await pressButton(/^8 kilometres, height/);
+    await enterText(fieldLabel, text);
+    await pressButton('Save');
+  }
+
+  test('opens Review', async () => {
+    await editLastWaypoint('Height', '50');
+
+    await pressButton('Review walks');
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(2);
+  });
+
+  test('does not appear when no figure changed', async () => {
+    await editLastWaypoint('Name (optional)', 'Bus stop');
+
+    expect(queryButton('Review walks')).toBeNull();
+  });
+
+  test('is not offered over another form', async () => {
+    await editLastWaypoint('Height', '50');
+
+    await pressButton('Log walk');
+
+    expect(queryButton('Review walks')).toBeNull();
+  });
+});
+
 describe('Review', () => {
   test('lists the walks with their old and new figures', async () => {
     await openReview();

@@ -5,6 +5,7 @@ import {
   getFieldValue,
   getSelectedOption,
   getTexts,
+  queryHeading,
 } from '../support/screenQueries';
 import {
   enterText,
@@ -90,6 +91,16 @@ describe('logging', () => {
       'Choose',
     ]);
     expect(getFieldValue('Note')).toBe('');
+  });
+
+  test('Save closes the emptied form after Save and log another', async () => {
+    await openNewWalk();
+    await fillWalk();
+    await pressButton('Save and log another');
+
+    await pressButton('Save');
+
+    expect(queryHeading('Log walk')).toBeNull();
   });
 
   test('a route without a profile says that the walk counts for time only', async () => {

@@ -87,7 +87,7 @@ export function ChartReadout({
   }
 
   return (
-    <>
+    <View testID="chart-readout">
       <View
         accessible
         accessibilityRole="adjustable"
@@ -126,7 +126,7 @@ export function ChartReadout({
           />
         </View>
       )}
-    </>
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useAnnouncement } from '../../hooks/announcements';
 import { LAYOUT } from '../../styles/layout';
 import { RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
@@ -21,6 +22,7 @@ export function DiscardPrompt({
   onKeepEditing,
 }: DiscardPromptProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(TITLE);
   return (
     <Animated.View
       entering={FadeIn.duration(150)}

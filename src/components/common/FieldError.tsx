@@ -1,10 +1,10 @@
 import { useContext, useEffect, useRef, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RevealContext } from '../../hooks/useScrollReveal';
 import { SPACING } from '../../styles/metrics';
 import { AppText } from './AppText';
 
-/** Announces itself and scrolls into view when it appears. */
+/** Scrolls into view when it appears. */
 export function FieldError({
   message,
 }: {
@@ -15,7 +15,6 @@ export function FieldError({
 
   useEffect(() => {
     if (message !== undefined) {
-      AccessibilityInfo.announceForAccessibility(message);
       revealView(viewRef.current);
     }
   }, [message, revealView]);

@@ -58,8 +58,9 @@ export function PickerField<Value extends string | number | null>({
   const pickerProps = {
     accessibilityLabel: label,
     selectedValue: selected.label,
+    // Android reports index -1 when nothing is selected.
     onValueChange: (_label: string, index: number) =>
-      onChange(options[index].value),
+      onChange((options[index] ?? selected).value),
   };
 
   const display = (

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { RouteFields } from '../../domain/entities';
 import { parseRouteDraft, type RouteDraft } from '../../domain/routeForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useErrorVisibility } from '../../hooks/useErrorVisibility';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
@@ -24,7 +25,7 @@ export function RouteFormSheet({
   onSave,
 }: RouteFormSheetProps): ReactElement {
   const [draft, setDraft] = useState(initialDraft);
-  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const { areErrorsVisible, acceptResult } = useErrorVisibility();
   const guard = useDiscardGuard(
     draft.name !== initialDraft.name || draft.notes !== initialDraft.notes,
   );
@@ -33,8 +34,8 @@ export function RouteFormSheet({
   const errors = areErrorsVisible ? result.error : undefined;
 
   async function submitForm(): Promise<void> {
-    setAreErrorsVisible(true);
-    const leaveAction = result.value && (await onSave(result.value));
+    const fields = acceptResult(result);
+    const leaveAction = fields && (await onSave(fields));
     if (leaveAction) {
       guard.leaveSheet(leaveAction);
     }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addDays, formatDateWithWeekday } from '../../domain/dates';
 import type { LocalDate } from '../../domain/entities';
+import { useAnnouncement } from '../../hooks/announcements';
 import { useToday } from '../../hooks/useToday';
 import { useServices } from '../../services/ServicesContext';
 import { LAYOUT } from '../../styles/layout';
@@ -39,6 +40,7 @@ export function DateField({
   const { DatePicker } = useServices();
   const { colors, colorScheme } = useTheme();
   const today = useToday();
+  useAnnouncement(error);
   const dateText = formatDateWithWeekday(date, today);
 
   return (
