@@ -37,6 +37,12 @@ html {
   text-size-adjust: var(--heading-scale);
 }
 
+/* On a phone, a screen beneath another keeps its layout. Without one, its lists would mount every row. */
+#root div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .date-picker {
   box-sizing: border-box;
   width: 100%;

@@ -2,7 +2,6 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
   useCallback,
-  useEffect,
   useMemo,
   useRef,
   useState,
@@ -56,9 +55,6 @@ function RouteBrowser(): ReactElement {
 
   const listRef = useRef<FlashListRef<RouteRecord>>(null);
   useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [routeSort, query]);
 
   const openRoute = useCallback(
     (routeId: string) => {
@@ -91,6 +87,8 @@ function RouteBrowser(): ReactElement {
       </View>
       {records.length > 0 ? (
         <VirtualList
+          // A new list starts at its top. FlashList can also throw when a filter removes many recycled rows at once.
+          key={`${routeSort}:${query}`}
           ref={listRef}
           data={records}
           keyExtractor={getRouteId}

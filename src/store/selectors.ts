@@ -1,4 +1,4 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { createFormatter } from '../domain/formatter';
 import { computeProfileStats } from '../domain/profile';
 import { createNameCollator, sortRoutes } from '../domain/routeOrder';
@@ -40,7 +40,24 @@ export const selectSortedRecords = createSelector(
     sortRoutes(records, routeSort, getNameCollator(languageTag)),
 );
 
-export const selectTotals = createSelector([selectRecords], computeTotals);
+function haveSameRoutesAndWalks(
+  first: readonly RouteRecord[],
+  second: readonly RouteRecord[],
+): boolean {
+  return (
+    first.length === second.length &&
+    first.every(
+      ({ route, walks }, index) =>
+        route === second[index].route && walks === second[index].walks,
+    )
+  );
+}
+
+/** Totals read no waypoint, so saving one does not recompute them. */
+export const selectTotals = createSelector([selectRecords], computeTotals, {
+  memoize: lruMemoize,
+  memoizeOptions: haveSameRoutesAndWalks,
+});
 
 export function selectWalkCount(state: RootState): number {
   return state.records.reduce(

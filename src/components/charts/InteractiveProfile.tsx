@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -23,7 +23,7 @@ interface InteractiveProfileProps {
 }
 
 /** The profile chart, where sliding or tapping selects the nearest waypoint. */
-export function InteractiveProfile({
+export const InteractiveProfile = memo(function InteractiveProfileView({
   waypoints,
   stats,
   onEdit,
@@ -88,4 +88,4 @@ export function InteractiveProfile({
       </ChartReadout>
     </Surface>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useCallback, useContext, type ReactElement } from 'react';
+import { memo, useCallback, useContext, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -51,7 +51,7 @@ interface WaypointRowProps extends GroupPosition {
 }
 
 /** Tap to edit, swipe left to delete, drag by the handle. */
-export function WaypointRow({
+export const WaypointRow = memo(function WaypointRowView({
   waypoints,
   index,
   stats,
@@ -164,7 +164,7 @@ export function WaypointRow({
       </GroupedRow>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   shadow: { boxShadow: '0 2px 14px rgba(0, 0, 0, 0.4)' },
