@@ -24,6 +24,7 @@ function bundleJavaScript(platform, bundlePath) {
       // As in the native builds: Hermes optimises the unminified source.
       '--minify=false',
       '--entry-file=index.js',
+      `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],

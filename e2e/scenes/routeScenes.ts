@@ -96,6 +96,22 @@ export const ROUTE_SCENES: Scene[] = [
     await pressButtons(page, /^Ascent/);
     await page.getByRole('checkbox').nth(2).click();
   }),
+  {
+    name: 'ascent-and-descent-3000-waypoints',
+    query: 'data=large',
+    prepare: async page => {
+      await openRoute(page, 'The long trail', /^Ascent/);
+      await page.getByRole('checkbox').nth(3).click();
+    },
+  },
+  {
+    name: 'all-waypoints-go-to-distance',
+    query: 'data=large',
+    prepare: async page => {
+      await openRoute(page, 'The long trail', /^Show all/);
+      await getField(page, 'Go to distance (km)').fill('250');
+    },
+  },
   createRouteScene(
     'all-waypoints',
     'data=typical',
@@ -145,6 +161,12 @@ export const ROUTE_SCENES: Scene[] = [
   createDetailScene('waypoint-discard', async page => {
     await typeWaypoint(page, '14', '');
     await pressButtons(page, 'Close');
+  }),
+  createDetailScene('waypoint-edit-review-offer', async page => {
+    await pressButtons(page, /^1.2 kilometres/);
+    await getField(page, 'Height').fill('90');
+    await pressButtons(page, 'Save');
+    await page.getByRole('button', { name: 'Review walks' }).waitFor();
   }),
   createDetailScene('waypoint-swipe', swipeWaypoint),
   createDetailScene('waypoint-undo', async page => {

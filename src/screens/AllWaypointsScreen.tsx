@@ -3,7 +3,6 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../components/common/Button';
 import { FieldError } from '../components/common/FieldError';
-import { getGroupPosition } from '../components/common/GroupedRow';
 import { PlusIcon } from '../components/common/icons';
 import { Screen } from '../components/common/Screen';
 import { SearchField } from '../components/common/SearchField';
@@ -93,7 +92,6 @@ export function AllWaypointsScreen({
               index={index}
               stats={stats}
               actions={actions}
-              {...getGroupPosition(index, waypoints.length)}
             />
           )}
         />

@@ -1,186 +1,43 @@
-import { memo, useCallback, useContext, type ReactElement } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { ReactElement } from 'react';
 import type { Waypoint } from '../../domain/entities';
 import { subtractMetres } from '../../domain/exactNumbers';
-import type { Formatter } from '../../domain/formatter';
 import type { ProfileStats } from '../../domain/profile';
 import { formatPointDistance } from '../../domain/profileText';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { WaypointActions } from '../../hooks/useWaypointActions';
-import { LAYOUT } from '../../styles/layout';
-import { MIN_TOUCH_SIZE, SPACING } from '../../styles/metrics';
-import { useTheme } from '../../styles/theme';
-import { AppText } from '../common/AppText';
-import { GroupedRow, type GroupPosition } from '../common/GroupedRow';
-import { Icon } from '../common/Icon';
-import { GripVerticalIcon, TrashIcon } from '../common/icons';
-import { PressTarget } from '../common/PressTarget';
-import { RaiseRowContext } from './RaisedRow';
-import { ROW_HEIGHT, useDragToReorder } from './useDragToReorder';
-import { useSwipeToDelete } from './useSwipeToDelete';
-import { WaypointSummary, type WaypointSummaryProps } from './WaypointSummary';
+import { getGroupPosition } from '../common/GroupedRow';
+import { WaypointRowView } from './WaypointRowView';
 
-const ROW_ACTIONS = [
-  { name: 'delete', label: 'Delete' },
-  { name: 'move', label: 'Move' },
-];
-
-function describeRow(
-  { waypoint, distance, riseM, isHighPoint }: WaypointSummaryProps,
-  { formatHeight }: Formatter,
-): string {
-  return [
-    distance.spoken,
-    waypoint.label,
-    `height ${formatHeight(waypoint.heightM).spoken}`,
-    riseM !== 0 &&
-      `${riseM > 0 ? 'up' : 'down'} ${formatHeight(Math.abs(riseM)).spoken}`,
-    isHighPoint && 'high point',
-  ]
-    .filter(Boolean)
-    .join(', ');
-}
-
-interface WaypointRowProps extends GroupPosition {
+interface WaypointRowProps {
   waypoints: readonly Waypoint[];
   index: number;
   stats: ProfileStats;
   actions: WaypointActions;
 }
 
-/** Tap to edit, swipe left to delete, drag by the handle. */
-export const WaypointRow = memo(function WaypointRowView({
+/** Reduces the route to this row's own values, so that the view renders again only when they change. */
+export function WaypointRow({
   waypoints,
   index,
   stats,
   actions,
-  ...position
 }: WaypointRowProps): ReactElement {
-  const { colors } = useTheme();
-  const formatter = useFormatter();
+  const distance = formatPointDistance(waypoints, index, useFormatter());
   const waypoint = waypoints[index];
-  const summary: WaypointSummaryProps = {
-    waypoint,
-    distance: formatPointDistance(waypoints, index, formatter),
-    riseM:
-      index === 0
-        ? 0
-        : subtractMetres(waypoint.heightM, waypoints[index - 1].heightM),
-    isHighPoint: stats.hasProfile && index === stats.highIndex,
-  };
-
-  const raiseRow = useContext(RaiseRowContext);
-  const handleDragStart = useCallback(() => raiseRow(index), [raiseRow, index]);
-  const { gesture: swipe, offsetX } = useSwipeToDelete(
-    waypoint,
-    actions.onDelete,
-  );
-  const { gesture: drag, offsetY } = useDragToReorder(
-    waypoint,
-    position,
-    actions.onReorder,
-    handleDragStart,
-  );
-  const swipeStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offsetX.get() }],
-  }));
-  const deleteLayerStyle = useAnimatedStyle(() => ({
-    opacity: offsetX.get() < 0 ? 1 : 0,
-  }));
-  const dragStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: offsetY.get() }],
-  }));
-  const shadowStyle = useAnimatedStyle(() => ({
-    opacity: Math.min(1, Math.abs(offsetY.get()) / SPACING.sm),
-  }));
-
-  function handlePress(): void {
-    // Releasing a swipe is not a tap.
-    if (offsetX.get() === 0) {
-      actions.onEdit(waypoint);
-    }
-  }
-
-  function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
-    if (nativeEvent.actionName === 'delete') {
-      actions.onDelete(waypoint);
-    } else {
-      actions.onReorder(waypoint);
-    }
-  }
-
   return (
-    <Animated.View style={dragStyle}>
-      <Animated.View
-        style={[StyleSheet.absoluteFill, styles.shadow, shadowStyle]}
-      />
-      <GroupedRow {...position}>
-        <Animated.View
-          aria-hidden
-          style={[
-            StyleSheet.absoluteFill,
-            styles.deleteLayer,
-            { backgroundColor: colors.danger },
-            deleteLayerStyle,
-          ]}
-        >
-          <Icon glyph={TrashIcon} color="onDanger" />
-          <AppText variant="secondaryStrong" color="onDanger">
-            Delete
-          </AppText>
-        </Animated.View>
-        <GestureDetector gesture={swipe} touchAction="pan-y">
-          <Animated.View
-            style={[
-              styles.row,
-              { backgroundColor: colors.surface },
-              swipeStyle,
-            ]}
-          >
-            <PressTarget
-              isRow
-              label={describeRow(summary, formatter)}
-              accessibilityActions={ROW_ACTIONS}
-              onAccessibilityAction={handleAction}
-              onPress={handlePress}
-              style={styles.summary}
-            >
-              <WaypointSummary {...summary} />
-            </PressTarget>
-            <GestureDetector gesture={drag}>
-              <View
-                aria-hidden
-                testID="drag-handle"
-                collapsable={false}
-                style={[styles.handle, LAYOUT.centered]}
-              >
-                <Icon glyph={GripVerticalIcon} />
-              </View>
-            </GestureDetector>
-          </Animated.View>
-        </GestureDetector>
-      </GroupedRow>
-    </Animated.View>
+    <WaypointRowView
+      waypoint={waypoint}
+      index={index}
+      distanceText={distance.text}
+      spokenDistance={distance.spoken}
+      riseM={
+        index === 0
+          ? 0
+          : subtractMetres(waypoint.heightM, waypoints[index - 1].heightM)
+      }
+      isHighPoint={stats.hasProfile && index === stats.highIndex}
+      actions={actions}
+      {...getGroupPosition(index, waypoints.length)}
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  shadow: { boxShadow: '0 2px 14px rgba(0, 0, 0, 0.4)' },
-  deleteLayer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: SPACING.xs,
-    paddingRight: SPACING.lg,
-  },
-  row: { flexDirection: 'row', minHeight: ROW_HEIGHT },
-  summary: {
-    flex: 1,
-    justifyContent: 'center',
-    paddingLeft: SPACING.lg,
-    paddingVertical: 6,
-  },
-  handle: { width: MIN_TOUCH_SIZE },
-});
+}

@@ -5,7 +5,7 @@ import type { ProfileStats } from '../../domain/profile';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { WaypointActions } from '../../hooks/useWaypointActions';
 import { AppText } from '../common/AppText';
-import { getGroupPosition, GroupedRow } from '../common/GroupedRow';
+import { GroupedRow } from '../common/GroupedRow';
 import { LinkButton } from '../common/LinkButton';
 import { SectionHeader } from '../common/SectionHeader';
 import { Surface } from '../common/Surface';
@@ -54,7 +54,6 @@ export function WaypointSection({
               index={index}
               stats={stats}
               actions={actions}
-              {...getGroupPosition(index, waypoints.length)}
             />
           </RowCell>
         ))}

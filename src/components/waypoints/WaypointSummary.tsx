@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Waypoint } from '../../domain/entities';
-import type { Figure } from '../../domain/formatter';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
@@ -16,7 +15,8 @@ const HEIGHT_COLUMN_WIDTH = 78;
 
 export interface WaypointSummaryProps {
   waypoint: Waypoint;
-  distance: Figure;
+  distanceText: string;
+  spokenDistance: string;
   /** From the previous waypoint: negative for a fall, 0 for the first waypoint or a level leg. */
   riseM: number;
   isHighPoint: boolean;
@@ -24,7 +24,7 @@ export interface WaypointSummaryProps {
 
 export function WaypointSummary({
   waypoint,
-  distance,
+  distanceText,
   riseM,
   isHighPoint,
 }: WaypointSummaryProps): ReactElement {
@@ -41,7 +41,7 @@ export function WaypointSummary({
           ]
         }
       >
-        <AppText variant="bodyStrong">{distance.text}</AppText>
+        <AppText variant="bodyStrong">{distanceText}</AppText>
         {waypoint.label !== null && (
           <AppText variant="secondary">{waypoint.label}</AppText>
         )}
