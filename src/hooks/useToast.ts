@@ -21,6 +21,7 @@ const LINK_LABELS = {
 
 export interface VisibleToast extends Pick<Toast, 'tone' | 'message'> {
   action?: { label: string; onPress(): void };
+  onDismiss(): void;
 }
 
 function isLinkAction(action?: ToastAction): action is LinkAction {
@@ -54,7 +55,11 @@ export function useToast(isInSheet: boolean): VisibleToast | null {
       : { label: 'Undo', onPress: () => dispatch(undoChange(action)) };
   }
 
-  return { ...toast, action: toast.action && bindAction(toast.action) };
+  return {
+    ...toast,
+    action: toast.action && bindAction(toast.action),
+    onDismiss: () => dispatch(toastDismissed()),
+  };
 }
 
 /** Announces each toast and dismisses it in time. Mounted once, as a toast moves between screens. */

@@ -20,11 +20,11 @@ const CANCELLATION_CODES: string[] = [
 
 async function pickDocument(): Promise<DocumentPickerResponse | null> {
   try {
-    const [document] = await pick({
+    const [selectedFile] = await pick({
       // Some Android providers label JSON as application/octet-stream, and would grey it out.
       type: Platform.OS === 'ios' ? types.json : types.allFiles,
     });
-    return document;
+    return selectedFile;
   } catch (error) {
     if (isErrorWithCode(error) && CANCELLATION_CODES.includes(error.code)) {
       return null;
@@ -48,16 +48,16 @@ async function copyToCache(uri: string): Promise<string> {
 export async function pickTextFile(
   maxSizeBytes: number,
 ): Promise<FileSelection> {
-  const document = await pickDocument();
-  if (document === null) {
+  const selectedFile = await pickDocument();
+  if (selectedFile === null) {
     return { status: 'cancelled' };
   }
-  const fileName = document.name ?? LOCAL_COPY_NAME;
+  const fileName = selectedFile.name ?? LOCAL_COPY_NAME;
   // Avoids copying a large video. A provider may omit the size, so the copy is checked too.
-  if ((document.size ?? 0) > maxSizeBytes) {
+  if ((selectedFile.size ?? 0) > maxSizeBytes) {
     return { status: 'tooLarge', fileName };
   }
-  const path = await copyToCache(document.uri);
+  const path = await copyToCache(selectedFile.uri);
   try {
     const { size } = await stat(path);
     return size > maxSizeBytes

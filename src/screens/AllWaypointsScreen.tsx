@@ -16,6 +16,7 @@ import { findInsertionIndex } from '../domain/profile';
 import { useAnnouncement } from '../hooks/announcements';
 import { useFormatter } from '../hooks/useFormatter';
 import { useRouteRecord } from '../hooks/useRouteRecord';
+import { useScreenLayout } from '../hooks/useScreenLayout';
 import { useWaypointActions } from '../hooks/useWaypointActions';
 import type { ScreenProps } from '../navigation/routeParams';
 import { getProfileStats } from '../store/selectors';
@@ -27,6 +28,7 @@ export function AllWaypointsScreen({
 }: ScreenProps<'AllWaypoints'>): ReactElement {
   const { route, waypoints } = useRouteRecord(params.routeId);
   const { formatCount, distanceUnit } = useFormatter();
+  const { isStacked } = useScreenLayout();
   const actions = useWaypointActions();
   const stats = getProfileStats(waypoints);
   const listRef = useRef<FlashListRef<Waypoint>>(null);
@@ -70,6 +72,7 @@ export function AllWaypointsScreen({
       <View style={styles.search}>
         <SearchField
           label={`Go to distance (${distanceUnit.symbol})`}
+          placeholder={isStacked ? `Go to ${distanceUnit.symbol}` : undefined}
           keyboardType="decimal-pad"
           query={distanceText}
           onChange={scrollToDistance}

@@ -15,7 +15,7 @@ export const getWalkHistory = weakMapMemoize(computeWalkHistory);
 export const getFormatter = weakMapMemoize(createFormatter);
 const getNameCollator = weakMapMemoize(createNameCollator);
 
-export function selectRecords(state: RootState): readonly RouteRecord[] {
+function selectRecords(state: RootState): readonly RouteRecord[] {
   return state.records;
 }
 

@@ -11,6 +11,7 @@ import {
   performAccessibilityAction,
   pressButton,
   pressCheckbox,
+  pressElement,
 } from '../support/userActions';
 import { buildWalkedRidgeLoop, renderRouteDetail } from '../support/userFlows';
 
@@ -76,6 +77,14 @@ describe('the toast after editing a waypoint', () => {
     await pressButton('Review walks');
 
     expect(screen.getAllByRole('checkbox')).toHaveLength(2);
+  });
+
+  test('closes when its message is tapped', async () => {
+    await editLastWaypoint('Height', '50');
+
+    await pressElement(screen.getByRole('alert'));
+
+    expect(queryButton('Review walks')).toBeNull();
   });
 
   test('does not appear when no figure changed', async () => {

@@ -16,14 +16,24 @@ import { PencilIcon } from '../common/icons';
 import { NO_SELECTION } from './ChartMarker';
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const MIN_NAME_WIDTH = 56;
 const HINT = 'Slide along the profile to read each waypoint';
 
 function ReadingLines({ reading }: { reading: WaypointReading }): ReactElement {
+  const { fontScale } = useScreenLayout();
   return (
     <>
       <View style={[LAYOUT.spread, styles.besideButton]}>
         <AppText variant="bodyStrong">{reading.position}</AppText>
-        <AppText variant="secondary" numberOfLines={1} style={styles.name}>
+        <AppText
+          variant="secondary"
+          numberOfLines={1}
+          style={[
+            LAYOUT.grow,
+            LAYOUT.shrink,
+            { flexBasis: MIN_NAME_WIDTH * fontScale },
+          ]}
+        >
           {reading.name}
         </AppText>
       </View>
@@ -138,7 +148,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 48 },
+
   besideButton: { paddingRight: SPACING.xxl },
   editButton: { position: 'absolute', right: SPACING.xs },
 });

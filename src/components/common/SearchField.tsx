@@ -10,6 +10,8 @@ import { Surface } from './Surface';
 
 interface SearchFieldProps {
   label: string;
+  /** Defaults to `label`. */
+  placeholder?: string;
   query: string;
   keyboardType?: KeyboardTypeOptions;
   onChange(query: string): void;
@@ -17,6 +19,7 @@ interface SearchFieldProps {
 
 export function SearchField({
   label,
+  placeholder = label,
   query,
   keyboardType,
   onChange,
@@ -28,7 +31,7 @@ export function SearchField({
       <Icon glyph={SearchIcon} />
       <AppTextInput
         label={label}
-        placeholder={label}
+        placeholder={placeholder}
         keyboardType={keyboardType}
         value={query}
         autoCapitalize="none"

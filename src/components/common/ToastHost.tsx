@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useToast } from '../../hooks/useToast';
@@ -29,7 +29,7 @@ export function ToastHost({
     return null;
   }
 
-  const { tone, message, action } = toast;
+  const { tone, message, action, onDismiss } = toast;
   const isStacked =
     layout.isStacked ||
     (layout.isNarrow && message.length > LONG_MESSAGE_LENGTH);
@@ -44,7 +44,13 @@ export function ToastHost({
         { backgroundColor: colors.inverseSurface },
       ]}
     >
-      <View style={[styles.message, LAYOUT.row, !isStacked && LAYOUT.fill]}>
+      {/* A toast with an action stays longer and takes touches, so tapping its message dismisses it. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={[styles.message, LAYOUT.row, !isStacked && LAYOUT.fill]}
+      >
         <Icon
           glyph={tone === 'success' ? CircleCheckIcon : CircleAlertIcon}
           color="onInverseSurface"
@@ -57,7 +63,7 @@ export function ToastHost({
         >
           {message}
         </AppText>
-      </View>
+      </Pressable>
       {action && <LinkButton {...action} color="inverseLink" />}
     </Animated.View>
   );
