@@ -1,9 +1,12 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { Repository } from '../database/Repository';
-import type { RouteRecord } from '../domain/routeRecord';
-import { selectRouteRecord } from './selectors';
-import type { AppThunk, RootState } from './store';
-import { showWarning, toastDismissed, type UndoAction } from './toastSlice';
+import type { AppThunk } from './store';
+import {
+  showSuccess,
+  showWarning,
+  toastDismissed,
+  type UndoAction,
+} from './toastSlice';
 
 export const WRITE_FAILURE_MESSAGE = "Couldn't save — try again";
 
@@ -37,13 +40,15 @@ export function commitWrite(
   };
 }
 
-export function requireRouteRecord(
-  state: RootState,
-  routeId: string,
-): RouteRecord {
-  const record = selectRouteRecord(state, routeId);
-  if (record === undefined) {
-    throw new Error(`No route has id ${routeId}`);
-  }
-  return record;
+/** Commits a removal, then shows `message` with an offer of `undoAction`. */
+export function commitRemoval(
+  write: (repository: Repository) => Promise<void>,
+  removedAction: UnknownAction,
+  message: string,
+  undoAction: UndoAction,
+): WriteThunk {
+  return commitWrite(write, dispatch => {
+    dispatch(removedAction);
+    dispatch(showSuccess(message, undoAction));
+  });
 }

@@ -30,6 +30,17 @@ export function selectRouteRecord(
   return state.records.find(record => record.route.id === routeId);
 }
 
+export function requireRouteRecord(
+  state: RootState,
+  routeId: string,
+): RouteRecord {
+  const record = selectRouteRecord(state, routeId);
+  if (record === undefined) {
+    throw new Error(`No route has id ${routeId}`);
+  }
+  return record;
+}
+
 export const selectSortedRecords = createSelector(
   [
     selectRecords,

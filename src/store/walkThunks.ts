@@ -1,12 +1,8 @@
 import type { Walk, WalkFields } from '../domain/entities';
 import { getSnapshot, takeSnapshot } from '../domain/walkHistory';
-import {
-  commitWrite,
-  requireRouteRecord,
-  type WriteThunk,
-} from './commitWrite';
+import { commitRemoval, commitWrite, type WriteThunk } from './commitWrite';
 import { walkRemoved, walksSaved } from './recordsSlice';
-import { getProfileStats } from './selectors';
+import { getProfileStats, requireRouteRecord } from './selectors';
 import { showSuccess, type UndoAction } from './toastSlice';
 
 export function insertWalkRow(
@@ -48,24 +44,12 @@ export function saveWalks(
 }
 
 export function removeWalk(walk: Walk): WriteThunk {
-  return async dispatch => {
-    const isCommitted = await dispatch(
-      commitWrite(
-        repository => repository.removeWalk(walk.id),
-        walkRemoved(walk),
-      ),
-    );
-    if (isCommitted) {
-      dispatch(
-        showSuccess('Walk deleted', {
-          type: 'reinsertWalk',
-          routeId: walk.routeId,
-          walk,
-        }),
-      );
-    }
-    return isCommitted;
-  };
+  return commitRemoval(
+    repository => repository.removeWalk(walk.id),
+    walkRemoved(walk),
+    'Walk deleted',
+    { type: 'reinsertWalk', routeId: walk.routeId, walk },
+  );
 }
 
 /** Gives `walks` the route's current figures, and offers Undo. */

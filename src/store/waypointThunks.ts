@@ -1,6 +1,6 @@
 import type { Waypoint, WaypointFields } from '../domain/entities';
 import { findOutdatedWalks } from '../domain/walkHistory';
-import { commitWrite, type WriteThunk } from './commitWrite';
+import { commitRemoval, commitWrite, type WriteThunk } from './commitWrite';
 import { waypointRemoved, waypointSaved } from './recordsSlice';
 import { getProfileStats, selectRouteRecord } from './selectors';
 import type { RootState } from './store';
@@ -66,22 +66,10 @@ export function saveWaypoint(waypoint: Waypoint): WriteThunk {
 }
 
 export function removeWaypoint(waypoint: Waypoint): WriteThunk {
-  return async dispatch => {
-    const isCommitted = await dispatch(
-      commitWrite(
-        repository => repository.removeWaypoint(waypoint.id),
-        waypointRemoved(waypoint),
-      ),
-    );
-    if (isCommitted) {
-      dispatch(
-        showSuccess('Waypoint deleted', {
-          type: 'reinsertWaypoint',
-          routeId: waypoint.routeId,
-          waypoint,
-        }),
-      );
-    }
-    return isCommitted;
-  };
+  return commitRemoval(
+    repository => repository.removeWaypoint(waypoint.id),
+    waypointRemoved(waypoint),
+    'Waypoint deleted',
+    { type: 'reinsertWaypoint', routeId: waypoint.routeId, waypoint },
+  );
 }
