@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
+import { fillWaypoint } from '../support/waypoints';
 import {
   dragFrom,
   EDGE_CASES,
   getField,
-  openRoute,
+  searchAndOpenRoute,
   pressButtons,
   SAMPLE,
   type Scene,
@@ -18,7 +19,7 @@ function createRouteScene(
   return {
     name,
     query,
-    prepare: page => openRoute(page, routeName, ...buttonNames),
+    prepare: page => searchAndOpenRoute(page, routeName, ...buttonNames),
   };
 }
 
@@ -26,13 +27,12 @@ function createRouteScene(
 function createDetailScene(
   name: string,
   prepare: (page: Page) => Promise<unknown>,
-  query = SAMPLE,
 ): Scene {
   return {
     name,
-    query,
+    query: SAMPLE,
     prepare: async page => {
-      await openRoute(page, 'Raven');
+      await searchAndOpenRoute(page, 'Raven');
       await prepare(page);
     },
   };
@@ -40,8 +40,7 @@ function createDetailScene(
 
 async function typeWaypoint(page: Page, distance: string, height: string) {
   await pressButtons(page, 'Add waypoint');
-  await getField(page, 'Distance from start').fill(distance);
-  await getField(page, 'Height').fill(height);
+  await fillWaypoint(page, [distance, height]);
 }
 
 function swipeWaypoint(page: Page) {
@@ -100,7 +99,7 @@ export const ROUTE_SCENES: Scene[] = [
     name: 'ascent-and-descent-3000-waypoints',
     query: 'data=large',
     prepare: async page => {
-      await openRoute(page, 'The long trail', /^Ascent/);
+      await searchAndOpenRoute(page, 'The long trail', /^Ascent/);
       await page.getByRole('checkbox').nth(3).click();
     },
   },
@@ -108,7 +107,7 @@ export const ROUTE_SCENES: Scene[] = [
     name: 'all-waypoints-go-to-distance',
     query: 'data=large',
     prepare: async page => {
-      await openRoute(page, 'The long trail', /^Show all/);
+      await searchAndOpenRoute(page, 'The long trail', /^Show all/);
       await getField(page, 'Go to distance (km)').fill('250');
     },
   },

@@ -23,12 +23,8 @@ export function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
-export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click();
-}
-
 /** Searches first, as a card outside the window is not mounted. */
-export async function openRoute(
+export async function searchAndOpenRoute(
   page: Page,
   name: string,
   ...buttonNames: (string | RegExp)[]

@@ -2,14 +2,11 @@ import type { Page } from '@playwright/test';
 import { createSampleData } from '../../dev/data/sampleData';
 import { serializeExport } from '../../src/domain/exportFile';
 import { getDefaultSettings } from '../../src/domain/settings';
-import {
-  EDGE_CASES,
-  getField,
-  openTab,
-  pressButtons,
-  SAMPLE,
-  type Scene,
-} from './scene';
+import { goBack, openTab, type TabName } from '../support/navigation';
+import { addRoute } from '../support/routes';
+import { pickRestoreFile, typeConfirmation } from '../support/settings';
+import { logWalks } from '../support/walks';
+import { EDGE_CASES, pressButtons, SAMPLE, type Scene } from './scene';
 
 const SAMPLE_EXPORT = serializeExport(
   {
@@ -22,7 +19,7 @@ const SAMPLE_EXPORT = serializeExport(
 function createTabScene(
   name: string,
   query: string,
-  tabName: string,
+  tabName: TabName,
   ...buttonNames: (string | RegExp)[]
 ): Scene {
   return {
@@ -40,28 +37,16 @@ function createRestoreScene(name: string, query: string, text: string): Scene {
     name,
     query,
     prepare: async page => {
-      await openTab(page, 'Settings');
-      const chooser = page.waitForEvent('filechooser');
-      await pressButtons(page, /^Restore from export/);
-      await (
-        await chooser
-      ).setFiles({
-        name: 'ridgebook-2026-10-18.json',
-        mimeType: 'application/json',
-        buffer: Buffer.from(text),
-      });
+      await pickRestoreFile(page, { name: 'ridgebook-2026-10-18.json', text });
       await page.getByRole('dialog').waitFor();
     },
   };
 }
 
 async function logWalkWithoutProfile(page: Page) {
-  await pressButtons(page, 'New route');
-  await getField(page, 'Name').fill('Evening stroll');
-  await pressButtons(page, 'Save', 'Log walk');
-  await page.getByRole('combobox', { name: 'Hours' }).selectOption('2 h');
-  await page.getByRole('combobox', { name: 'Weather' }).selectOption('Fog');
-  await pressButtons(page, 'Save', 'Back');
+  await addRoute(page, 'Evening stroll');
+  await logWalks(page, [{ hours: 2, minutes: 0, weather: 'Fog' }]);
+  await goBack(page);
   await openTab(page, 'Totals');
 }
 
@@ -123,7 +108,7 @@ export const TAB_SCENES: Scene[] = [
     query: 'fail=open',
     prepare: async page => {
       await pressButtons(page, 'Try again', 'Start over');
-      await getField(page, 'Type DELETE to confirm').fill('DELETE');
+      await typeConfirmation(page);
     },
   },
   { name: 'database-newer', query: 'fail=newerSchema' },

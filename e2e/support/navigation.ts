@@ -43,10 +43,9 @@ export async function tapButton(
   await getButton(scope, name).tap();
 }
 
-export async function openTab(
-  page: Page,
-  name: 'Routes' | 'Totals' | 'Settings',
-): Promise<void> {
+export type TabName = 'Routes' | 'Totals' | 'Settings';
+
+export async function openTab(page: Page, name: TabName): Promise<void> {
   await page.getByRole('tab', { name }).tap();
   await expect(getHeading(page, name)).toBeVisible();
 }
