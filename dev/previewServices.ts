@@ -1,4 +1,4 @@
-import { toLocalDate, toLocalNoon } from '../src/domain/dates';
+import { toLocalDate, toLocalNoon } from '../src/domain/format/dates';
 import type {
   AppServices,
   DeviceLocale,

@@ -1,13 +1,13 @@
-import { addDays, toLocalNoon } from '../../src/domain/dates';
+import { addDays, toLocalNoon } from '../../src/domain/format/dates';
 import type {
   DataSet,
   LocalDate,
   RouteSnapshot,
   Weather,
 } from '../../src/domain/entities';
-import { computeProfileStats } from '../../src/domain/profile';
+import { computeProfileStats } from '../../src/domain/routes/profile';
 import { toDataSet, type RouteRecord } from '../../src/domain/routeRecord';
-import { takeSnapshot } from '../../src/domain/walkHistory';
+import { takeSnapshot } from '../../src/domain/walks/walkHistory';
 
 export interface WalkSeed {
   daysAgo: number;

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createSampleData } from '../../dev/data/sampleData';
-import { serializeExport } from '../../src/domain/exportFile';
+import { serializeExport } from '../../src/domain/export/exportFile';
 import { getDefaultSettings } from '../../src/domain/settings';
 import { goBack, openTab, type TabName } from '../support/navigation';
 import { addRoute } from '../support/routes';

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import type { ProfileStats } from '../domain/profile';
+import type { ProfileStats } from '../domain/routes/profile';
 import {
   computeProfileChartLayout,
   type ProfileChartLayout,
-} from '../domain/profileChartLayout';
+} from '../domain/charts/profileChartLayout';
 import { BORDER_WIDTH } from '../styles/metrics';
 import { TEXT_STYLES } from '../styles/typography';
 import { useFormatter } from './useFormatter';

@@ -1,4 +1,4 @@
-import type { Formatter } from '../domain/formatter';
+import type { Formatter } from '../domain/format/formatter';
 import { useServices } from '../services/ServicesContext';
 import { getFormatter } from '../store/selectors';
 import { useAppSelector } from './storeHooks';

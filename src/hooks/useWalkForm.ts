@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { toLocalDate } from '../domain/dates';
+import { toLocalDate } from '../domain/format/dates';
 import type { Walk, WalkFields } from '../domain/entities';
 import {
   createWalkDraft,
@@ -9,7 +9,7 @@ import {
   toWalkDraft,
   type WalkDraft,
   type WalkErrors,
-} from '../domain/walkForm';
+} from '../domain/walks/walkForm';
 import { useServices } from '../services/ServicesContext';
 import { readClock } from '../store/startupThunks';
 import { useAppDispatch } from './storeHooks';

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import type { Waypoint, WaypointFields } from '../domain/entities';
 import type { FieldErrors } from '../domain/Result';
-import { KILOMETRE, METRE, type LengthUnit } from '../domain/units';
+import { KILOMETRE, METRE, type LengthUnit } from '../domain/format/units';
 import {
   evaluateWaypointDraft,
   type WaypointDraft,
   type WaypointForm,
-} from '../domain/waypointForm';
+} from '../domain/routes/waypointForm';
 import { distanceInputUnitChanged } from '../store/sessionSlice';
 import { useAppDispatch, useAppSelector } from './storeHooks';
 import { useErrorVisibility } from './useErrorVisibility';

@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
-import { toLocalDate } from '../domain/dates';
+import { toLocalDate } from '../domain/format/dates';
 import type { DatePickerProps } from '../services/AppServices';
 import { getDatePickerRange } from './datePickerRange';
 

@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { toLocalDate } from '../domain/dates';
+import { toLocalDate } from '../domain/format/dates';
 import type { DatePickerProps } from '../services/AppServices';
 import { getDatePickerRange } from './datePickerRange';
 

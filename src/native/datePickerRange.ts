@@ -1,4 +1,4 @@
-import { toLocalNoon } from '../domain/dates';
+import { toLocalNoon } from '../domain/format/dates';
 import type { LocalDate } from '../domain/entities';
 
 interface DatePickerRange {

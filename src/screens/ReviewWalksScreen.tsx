@@ -10,7 +10,7 @@ import { SectionHeader } from '../components/common/SectionHeader';
 import { StackHeader } from '../components/common/StackHeader';
 import { VirtualList } from '../components/common/VirtualList';
 import { OutdatedWalkRow } from '../components/walks/OutdatedWalkRow';
-import { findOutdatedWalks, takeSnapshot } from '../domain/walkHistory';
+import { findOutdatedWalks, takeSnapshot } from '../domain/walks/walkHistory';
 import { useAppDispatch } from '../hooks/storeHooks';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';
 import { useFormatter } from '../hooks/useFormatter';

@@ -15,7 +15,7 @@ import { RouteNotes } from '../components/routes/RouteNotes';
 import { HistoryStrip } from '../components/walks/HistoryStrip';
 import { RecentWalks } from '../components/walks/RecentWalks';
 import { WaypointSection } from '../components/waypoints/WaypointSection';
-import { findOutdatedWalks } from '../domain/walkHistory';
+import { findOutdatedWalks } from '../domain/walks/walkHistory';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import { useWaypointActions } from '../hooks/useWaypointActions';
 import type { ScreenProps } from '../navigation/routeParams';

@@ -9,7 +9,7 @@ import {
   TrashIcon,
 } from '../components/common/icons';
 import { Sheet } from '../components/common/Sheet';
-import { findToolRefusal, type RouteTool } from '../domain/routeTools';
+import { findToolRefusal, type RouteTool } from '../domain/routes/routeTools';
 import { useAppDispatch } from '../hooks/storeHooks';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';
 import { useFormatter } from '../hooks/useFormatter';

@@ -23,7 +23,7 @@ import {
 } from '../components/routes/NewRouteButton';
 import { RouteProfileCard } from '../components/routes/RouteProfileCard';
 
-import { searchRoutes } from '../domain/routeOrder';
+import { searchRoutes } from '../domain/routes/routeOrder';
 import type { RouteRecord } from '../domain/routeRecord';
 import type { RouteSort } from '../domain/settings';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';

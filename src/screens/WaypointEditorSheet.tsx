@@ -5,7 +5,7 @@ import { LinkButton } from '../components/common/LinkButton';
 import { Sheet } from '../components/common/Sheet';
 import { DraftProfilePreview } from '../components/waypoints/DraftProfilePreview';
 import { WaypointInputs } from '../components/waypoints/WaypointInputs';
-import { createDraftProfile } from '../domain/draftProfile';
+import { createDraftProfile } from '../domain/routes/draftProfile';
 import { announceMessage } from '../hooks/announcements';
 import { useEditedRow } from '../hooks/useEditedRow';
 import { useFormSheet } from '../hooks/useFormSheet';

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Repository } from '../database/Repository';
 import type { LocalDate } from '../domain/entities';
-import type { NumberSeparators } from '../domain/numberFormat';
+import type { NumberSeparators } from '../domain/format/numberFormat';
 import type { AppearanceSetting } from '../domain/settings';
 
 export interface DatabaseService {

@@ -1,4 +1,7 @@
-import { getExportFileName, serializeExport } from '../domain/exportFile';
+import {
+  getExportFileName,
+  serializeExport,
+} from '../domain/export/exportFile';
 import { toDataSet } from '../domain/routeRecord';
 import type { AppThunk } from './store';
 import { showWarning } from './toastSlice';

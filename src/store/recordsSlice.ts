@@ -5,7 +5,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { Route, Walk, Waypoint } from '../domain/entities';
-import { insertByDistance } from '../domain/profile';
+import { insertByDistance } from '../domain/routes/profile';
 import {
   compareWalksNewestFirst,
   type RouteRecord,

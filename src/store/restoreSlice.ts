@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { DataSet } from '../domain/entities';
-import type { RestorePlan } from '../domain/restorePlan';
+import type { RestorePlan } from '../domain/export/restorePlan';
 import type { Result } from '../domain/Result';
 import type { Settings } from '../domain/settings';
 

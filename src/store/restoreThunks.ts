@@ -1,7 +1,7 @@
 import type { DataSet } from '../domain/entities';
-import { parseExport } from '../domain/exportFile';
+import { parseExport } from '../domain/export/exportFile';
 import { MAX_EXPORT_MEGABYTES } from '../domain/limits';
-import { planRestore } from '../domain/restorePlan';
+import { planRestore } from '../domain/export/restorePlan';
 import type { Result } from '../domain/Result';
 import { groupByRoute, toDataSet } from '../domain/routeRecord';
 import { commitWrite, type WriteThunk } from './commitWrite';

@@ -3,7 +3,7 @@ import {
   deriveRouteName,
   deriveWaypoints,
   type RouteTool,
-} from '../domain/routeTools';
+} from '../domain/routes/routeTools';
 import type { RouteRecord } from '../domain/routeRecord';
 import { commitWrite, type WriteThunk } from './commitWrite';
 import { recordAdded, routeRemoved, routeSaved } from './recordsSlice';

@@ -1,11 +1,11 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { createFormatter } from '../domain/formatter';
-import { computeProfileStats } from '../domain/profile';
-import { createNameCollator, sortRoutes } from '../domain/routeOrder';
+import { createFormatter } from '../domain/format/formatter';
+import { computeProfileStats } from '../domain/routes/profile';
+import { createNameCollator, sortRoutes } from '../domain/routes/routeOrder';
 import type { RouteRecord } from '../domain/routeRecord';
-import { findSlopes } from '../domain/slopes';
-import { computeTotals } from '../domain/totals';
-import { computeWalkHistory } from '../domain/walkHistory';
+import { findSlopes } from '../domain/routes/slopes';
+import { computeTotals } from '../domain/walks/totals';
+import { computeWalkHistory } from '../domain/walks/walkHistory';
 import type { RootState } from './store';
 
 // Cached by the identity of the arguments, so a write recomputes only the route that it changed.

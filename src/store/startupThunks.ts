@@ -1,5 +1,5 @@
 import { NewerSchemaError } from '../database/Repository';
-import { toLocalDate } from '../domain/dates';
+import { toLocalDate } from '../domain/format/dates';
 import type { LocalDate } from '../domain/entities';
 import { groupByRoute } from '../domain/routeRecord';
 import { withTimeout } from '../services/withTimeout';

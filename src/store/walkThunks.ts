@@ -1,5 +1,5 @@
 import type { Walk, WalkFields } from '../domain/entities';
-import { getSnapshot, takeSnapshot } from '../domain/walkHistory';
+import { getSnapshot, takeSnapshot } from '../domain/walks/walkHistory';
 import { commitRemoval, commitWrite, type WriteThunk } from './commitWrite';
 import { walkRemoved, walksSaved } from './recordsSlice';
 import { getProfileStats, requireRouteRecord } from './selectors';

@@ -1,5 +1,5 @@
 import type { Waypoint, WaypointFields } from '../domain/entities';
-import { findOutdatedWalks } from '../domain/walkHistory';
+import { findOutdatedWalks } from '../domain/walks/walkHistory';
 import { commitRemoval, commitWrite, type WriteThunk } from './commitWrite';
 import { waypointRemoved, waypointSaved } from './recordsSlice';
 import { getProfileStats, selectRouteRecord } from './selectors';

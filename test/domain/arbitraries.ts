@@ -11,7 +11,7 @@ import {
   WEATHER_NOTE_RULE,
   type TextRule,
 } from '../../src/domain/limits';
-import { normalizeText } from '../../src/domain/text';
+import { normalizeText } from '../../src/domain/format/text';
 
 // Applies to every test file that imports an arbitrary from here.
 fc.configureGlobal({ seed: 20261018, numRuns: 200 });

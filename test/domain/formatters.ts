@@ -1,4 +1,7 @@
-import { createFormatter, type Figure } from '../../src/domain/formatter';
+import {
+  createFormatter,
+  type Figure,
+} from '../../src/domain/format/formatter';
 
 export const ENGLISH_SEPARATORS = {
   decimalSeparator: '.',

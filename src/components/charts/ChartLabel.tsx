@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextAnchor } from 'react-native-svg';
-import type { ChartPoint } from '../../domain/profilePaths';
+import type { ChartPoint } from '../../domain/charts/profilePaths';
 import type { ColorToken } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
 import { CHART_FONT } from '../../styles/typography';

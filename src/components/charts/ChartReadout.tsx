@@ -3,7 +3,10 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Waypoint } from '../../domain/entities';
-import { readWaypoint, type WaypointReading } from '../../domain/profileText';
+import {
+  readWaypoint,
+  type WaypointReading,
+} from '../../domain/routes/profileText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';

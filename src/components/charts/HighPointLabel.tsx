@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Rect } from 'react-native-svg';
-import { estimateTextWidth } from '../../domain/axes';
+import { estimateTextWidth } from '../../domain/charts/axes';
 import type { ProfilePoint } from '../../domain/entities';
 import {
   clampLabelCenter,
   type ProfileChartLayout,
-} from '../../domain/profileChartLayout';
-import { projectPoint } from '../../domain/profilePaths';
+} from '../../domain/charts/profileChartLayout';
+import { projectPoint } from '../../domain/charts/profilePaths';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { createRoundAxis, estimateTextWidth } from '../../domain/axes';
-import { formatMonth, type Month } from '../../domain/dates';
-import { TICK_LABEL_GAP } from '../../domain/profileChartLayout';
+import { createRoundAxis, estimateTextWidth } from '../../domain/charts/axes';
+import { formatMonth, type Month } from '../../domain/format/dates';
+import { TICK_LABEL_GAP } from '../../domain/charts/profileChartLayout';
 import { useChartMetrics } from '../../hooks/useChartLayout';
 import { useFormatter } from '../../hooks/useFormatter';
 import { LAYOUT } from '../../styles/layout';

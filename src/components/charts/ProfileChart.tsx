@@ -2,13 +2,16 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
 import type { ProfilePoint } from '../../domain/entities';
-import type { ProfileStats } from '../../domain/profile';
+import type { ProfileStats } from '../../domain/routes/profile';
 import {
   TICK_LABEL_GAP,
   type ProfileChartLayout,
-} from '../../domain/profileChartLayout';
-import { buildProfilePaths, projectPoint } from '../../domain/profilePaths';
-import type { Slope } from '../../domain/slopes';
+} from '../../domain/charts/profileChartLayout';
+import {
+  buildProfilePaths,
+  projectPoint,
+} from '../../domain/charts/profilePaths';
+import type { Slope } from '../../domain/routes/slopes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../styles/theme';
 import { ChartLabel } from './ChartLabel';

@@ -3,7 +3,7 @@ import { Circle, Path } from 'react-native-svg';
 import {
   PATH_UNITS_PER_POINT,
   type ChartPoint,
-} from '../../domain/profilePaths';
+} from '../../domain/charts/profilePaths';
 import type { ColorToken } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
 import { AreaGradient } from './AreaGradient';

@@ -2,13 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import type { ProfilePoint } from '../../domain/entities';
-import type { ProfileStats } from '../../domain/profile';
+import type { ProfileStats } from '../../domain/routes/profile';
 import {
   buildProfilePaths,
   createProfileScale,
   getHeightRangeM,
   projectPoint,
-} from '../../domain/profilePaths';
+} from '../../domain/charts/profilePaths';
 import { ProfileArea, ProfileLine, SummitDot } from './ProfileShapes';
 
 const DOT_RADIUS = 4.5;

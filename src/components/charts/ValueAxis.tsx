@@ -1,7 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { Line } from 'react-native-svg';
-import { TICK_LABEL_GAP, type Tick } from '../../domain/profileChartLayout';
-import type { PlotArea } from '../../domain/profilePaths';
+import {
+  TICK_LABEL_GAP,
+  type Tick,
+} from '../../domain/charts/profileChartLayout';
+import type { PlotArea } from '../../domain/charts/profilePaths';
 import { useTheme } from '../../styles/theme';
 import { ChartLabel } from './ChartLabel';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { SlopeDirection } from '../../domain/slopes';
+import type { SlopeDirection } from '../../domain/routes/slopes';
 import { useServices } from '../../services/ServicesContext';
 import { Icon } from './Icon';
 import { ArrowDownRightIcon, ArrowUpRightIcon } from './icons';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Figure } from '../../domain/formatter';
+import type { Figure } from '../../domain/format/formatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
 import { BORDER_WIDTH, SPACING } from '../../styles/metrics';

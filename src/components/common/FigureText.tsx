@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { estimateTextWidth } from '../../domain/axes';
-import type { Figure } from '../../domain/formatter';
+import { estimateTextWidth } from '../../domain/charts/axes';
+import type { Figure } from '../../domain/format/formatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import type { ColorToken } from '../../styles/colors';
 import { SPACING } from '../../styles/metrics';

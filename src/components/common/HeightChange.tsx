@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SlopeDirection } from '../../domain/slopes';
+import type { SlopeDirection } from '../../domain/routes/slopes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';

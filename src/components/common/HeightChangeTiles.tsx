@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Figure } from '../../domain/formatter';
-import type { SlopeDirection } from '../../domain/slopes';
+import type { Figure } from '../../domain/format/formatter';
+import type { SlopeDirection } from '../../domain/routes/slopes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import type { Figure } from '../../domain/formatter';
-import type { ProfileStats } from '../../domain/profile';
+import type { Figure } from '../../domain/format/formatter';
+import type { ProfileStats } from '../../domain/routes/profile';
 import {
   summarizeSlopes,
   type Slope,
   type SlopeSummary,
-} from '../../domain/slopes';
+} from '../../domain/routes/slopes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { FigureStrip } from '../common/FigureStrip';

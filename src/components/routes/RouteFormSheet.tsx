@@ -1,7 +1,10 @@
 import type { NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { RouteFields } from '../../domain/entities';
-import { parseRouteDraft, type RouteDraft } from '../../domain/routeForm';
+import {
+  parseRouteDraft,
+  type RouteDraft,
+} from '../../domain/routes/routeForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useErrorVisibility } from '../../hooks/useErrorVisibility';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';

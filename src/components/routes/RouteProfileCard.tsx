@@ -1,10 +1,10 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../domain/dates';
-import type { ProfileStats } from '../../domain/profile';
-import { describeProfile } from '../../domain/profileText';
+import { formatDate } from '../../domain/format/dates';
+import type { ProfileStats } from '../../domain/routes/profile';
+import { describeProfile } from '../../domain/routes/profileText';
 import type { RouteRecord } from '../../domain/routeRecord';
-import type { SlopeDirection } from '../../domain/slopes';
+import type { SlopeDirection } from '../../domain/routes/slopes';
 import { useChartMetrics } from '../../hooks/useChartLayout';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ProfilePoint } from '../../domain/entities';
-import { subtractMetres } from '../../domain/exactNumbers';
-import { formatGradient } from '../../domain/formatter';
-import { formatPointDistance } from '../../domain/profileText';
-import type { Slope } from '../../domain/slopes';
+import { subtractMetres } from '../../domain/format/exactNumbers';
+import { formatGradient } from '../../domain/format/formatter';
+import { formatPointDistance } from '../../domain/routes/profileText';
+import type { Slope } from '../../domain/routes/slopes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';

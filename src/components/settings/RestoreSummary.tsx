@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DataSet } from '../../domain/entities';
-import type { RestorePlan } from '../../domain/restorePlan';
+import type { RestorePlan } from '../../domain/export/restorePlan';
 import { useFormatter } from '../../hooks/useFormatter';
 import { AppText } from '../common/AppText';
 import { GroupedRow } from '../common/GroupedRow';

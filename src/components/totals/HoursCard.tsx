@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { WalkSums } from '../../domain/totals';
+import type { WalkSums } from '../../domain/walks/totals';
 import { useFormatter } from '../../hooks/useFormatter';
 import { LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getMonth } from '../../domain/dates';
-import { getAverageDurationS } from '../../domain/durations';
+import { getMonth } from '../../domain/format/dates';
+import { getAverageDurationS } from '../../domain/format/durations';
 import type { Walk } from '../../domain/entities';
-import type { Totals } from '../../domain/totals';
+import type { Totals } from '../../domain/walks/totals';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { LAYOUT } from '../../styles/layout';

@@ -5,13 +5,13 @@ import {
   formatShortMonth,
   getMonth,
   type Month,
-} from '../../domain/dates';
+} from '../../domain/format/dates';
 import {
   getMonthPage,
   readMetric,
   type MonthlyMetric,
-} from '../../domain/monthPage';
-import type { Totals } from '../../domain/totals';
+} from '../../domain/walks/monthPage';
+import type { Totals } from '../../domain/walks/totals';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { LAYOUT } from '../../styles/layout';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { formatShare, type Figure } from '../../domain/formatter';
-import type { RankedRoute } from '../../domain/totals';
+import { formatShare, type Figure } from '../../domain/format/formatter';
+import type { RankedRoute } from '../../domain/walks/totals';
 import { AppText } from '../common/AppText';
 import { getGroupPosition } from '../common/GroupedRow';
 import { Surface } from '../common/Surface';

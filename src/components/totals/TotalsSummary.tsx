@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../domain/dates';
-import { MISSING_FIGURE, type Figure } from '../../domain/formatter';
-import type { Totals } from '../../domain/totals';
+import { formatDate } from '../../domain/format/dates';
+import { MISSING_FIGURE, type Figure } from '../../domain/format/formatter';
+import type { Totals } from '../../domain/walks/totals';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { LAYOUT } from '../../styles/layout';

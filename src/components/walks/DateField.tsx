@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { addDays, formatDateWithWeekday } from '../../domain/dates';
+import { addDays, formatDateWithWeekday } from '../../domain/format/dates';
 import type { LocalDate } from '../../domain/entities';
 import { useAnnouncement } from '../../hooks/announcements';
 import { useToday } from '../../hooks/useToday';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { formatDate } from '../../domain/dates';
-import { createFigure } from '../../domain/formatter';
-import type { WalkHistory } from '../../domain/walkHistory';
+import { formatDate } from '../../domain/format/dates';
+import { createFigure } from '../../domain/format/formatter';
+import type { WalkHistory } from '../../domain/walks/walkHistory';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { AppText } from '../common/AppText';

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../domain/dates';
+import { formatDate } from '../../domain/format/dates';
 import type { RouteSnapshot, Walk } from '../../domain/entities';
-import { describeSnapshotChanges } from '../../domain/snapshotChanges';
+import { describeSnapshotChanges } from '../../domain/walks/snapshotChanges';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { LAYOUT } from '../../styles/layout';

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Walk } from '../../domain/entities';
-import { isMarkedFastest, type WalkHistory } from '../../domain/walkHistory';
+import {
+  isMarkedFastest,
+  type WalkHistory,
+} from '../../domain/walks/walkHistory';
 import { getGroupPosition } from '../common/GroupedRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { WalkRow } from './WalkRow';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
-import { padNumber } from '../../domain/dates';
-import { splitDuration } from '../../domain/durations';
+import { padNumber } from '../../domain/format/dates';
+import { splitDuration } from '../../domain/format/durations';
 import { WEATHER_KINDS, type Weather } from '../../domain/entities';
 import { DURATION_RANGE_S } from '../../domain/limits';
-import type { WalkDraft, WalkErrors } from '../../domain/walkForm';
+import type { WalkDraft, WalkErrors } from '../../domain/walks/walkForm';
 import { EqualColumns } from '../common/EqualColumns';
 import { FieldError } from '../common/FieldError';
 import { PickerField, type PickerOption } from '../common/PickerField';

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../domain/dates';
+import { formatDate } from '../../domain/format/dates';
 import type { Walk } from '../../domain/entities';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DraftProfile } from '../../domain/draftProfile';
+import type { DraftProfile } from '../../domain/routes/draftProfile';
 import type { Waypoint } from '../../domain/entities';
-import type { Formatter } from '../../domain/formatter';
+import type { Formatter } from '../../domain/format/formatter';
 import { useChartMetrics } from '../../hooks/useChartLayout';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';

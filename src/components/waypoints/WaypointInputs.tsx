@@ -1,7 +1,7 @@
 import { useRef, type ReactElement, type RefObject } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
-import { toggleSign } from '../../domain/lengthInput';
-import { KILOMETRE, METRE, type LengthUnit } from '../../domain/units';
+import { toggleSign } from '../../domain/format/lengthInput';
+import { KILOMETRE, METRE, type LengthUnit } from '../../domain/format/units';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import type { WaypointFormState } from '../../hooks/useWaypointForm';
 import { LAYOUT } from '../../styles/layout';

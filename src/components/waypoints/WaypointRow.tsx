@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Waypoint } from '../../domain/entities';
-import { subtractMetres } from '../../domain/exactNumbers';
-import type { ProfileStats } from '../../domain/profile';
-import { formatPointDistance } from '../../domain/profileText';
+import { subtractMetres } from '../../domain/format/exactNumbers';
+import type { ProfileStats } from '../../domain/routes/profile';
+import { formatPointDistance } from '../../domain/routes/profileText';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { WaypointActions } from '../../hooks/useWaypointActions';
 import { getGroupPosition } from '../common/GroupedRow';

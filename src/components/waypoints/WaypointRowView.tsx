@@ -2,7 +2,7 @@ import { memo, useCallback, useContext, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import type { Formatter } from '../../domain/formatter';
+import type { Formatter } from '../../domain/format/formatter';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { WaypointActions } from '../../hooks/useWaypointActions';
 import { LAYOUT } from '../../styles/layout';

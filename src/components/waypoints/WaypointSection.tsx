@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Waypoint } from '../../domain/entities';
-import type { ProfileStats } from '../../domain/profile';
+import type { ProfileStats } from '../../domain/routes/profile';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { WaypointActions } from '../../hooks/useWaypointActions';
 import { AppText } from '../common/AppText';

@@ -1,0 +1,57 @@
+import type { TextRule } from '../limits';
+import type { Result } from '../Result';
+
+// With the u flag, the surrogate range matches unpaired halves only, which UTF-8 cannot store.
+const UNSTORABLE_CHARACTERS =
+  // eslint-disable-next-line no-control-regex
+  /[\u0000-\u0009\u000b-\u001f\u007f-\u009f\ud800-\udfff]/gu;
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Trims `text` and drops control characters. A multiline text keeps its line breaks. */
+export function normalizeText(text: string, { isMultiline }: TextRule): string {
+  return text
+    .replace(/\r\n?|\n/g, isMultiline ? '\n' : '')
+    .replace(UNSTORABLE_CHARACTERS, '')
+    .trim();
+}
+
+/** Empty text gives `null`. */
+export function parseOptionalText(
+  text: string,
+  rule: TextRule,
+): Result<string | null> {
+  const value = normalizeText(text, rule);
+  const length = countCodePoints(value);
+  if (length > rule.maxLength) {
+    return {
+      error: `Use ${rule.maxLength} characters or fewer (this has ${length})`,
+    };
+  }
+  return { value: value === '' ? null : value };
+}
+
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const BASE_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '’': "'",
+};
+
+/** Removes differences of case and accent, for searching. */
+export function foldText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[^ -~]/g, letter => BASE_LETTERS[letter] ?? letter);
+}

@@ -1,0 +1,74 @@
+import type { ProfilePoint, Waypoint } from '../entities';
+import type { Figure, Formatter } from '../format/formatter';
+import { formatScaledInteger } from '../format/numberFormat';
+import { computeStatsSoFar, type ProfileStats } from './profile';
+
+/** The distance of the point at `index`, with a third decimal if two would match a neighbour's. */
+export function formatPointDistance(
+  points: readonly ProfilePoint[],
+  index: number,
+  formatter: Formatter,
+): Figure {
+  const { distanceM } = points[index];
+  const figure = formatter.formatLength(distanceM);
+  const hasCollision = [points[index - 1], points[index + 1]].some(
+    neighbour =>
+      neighbour !== undefined &&
+      formatter.formatLength(neighbour.distanceM).value === figure.value,
+  );
+  return hasCollision
+    ? formatter.formatLength(
+        distanceM,
+        formatter.distanceUnit.inputDecimalCount,
+      )
+    : figure;
+}
+
+/** What a screen reader says for a profile chart. */
+export function describeProfile(
+  points: readonly ProfilePoint[],
+  stats: ProfileStats,
+  { formatLength, formatHeight }: Formatter,
+): string {
+  if (!stats.hasProfile) {
+    return 'No profile yet';
+  }
+  return [
+    formatLength(stats.lengthM).spoken,
+    `ascent ${formatHeight(stats.ascentM).spoken}`,
+    `descent ${formatHeight(stats.descentM).spoken}`,
+    `highest ${formatHeight(stats.highM).spoken} at ${formatLength(points[stats.highIndex].distanceM).spoken}`,
+  ].join(', ');
+}
+
+export interface WaypointReading {
+  /** "790 m · 8.30 km". */
+  position: string;
+  name: string;
+  /** From the start of the route to this waypoint. */
+  ascentM: number;
+  descentM: number;
+  spoken: string;
+}
+
+export function readWaypoint(
+  waypoints: readonly Waypoint[],
+  index: number,
+  formatter: Formatter,
+): WaypointReading {
+  const { formatHeight } = formatter;
+  const { heightM, label } = waypoints[index];
+  const { ascentM, descentM } = computeStatsSoFar(waypoints, index);
+  const height = formatHeight(heightM);
+  const distance = formatPointDistance(waypoints, index, formatter);
+  const name =
+    label ??
+    `Waypoint ${formatScaledInteger(index + 1, 0, formatter.separators)}`;
+  return {
+    position: `${height.text} · ${distance.text}`,
+    name,
+    ascentM,
+    descentM,
+    spoken: `${name}, ${height.spoken} at ${distance.spoken}, so far ascent ${formatHeight(ascentM).spoken}, descent ${formatHeight(descentM).spoken}`,
+  };
+}

@@ -1,0 +1,93 @@
+import type { WaypointFields } from '../entities';
+import { subtractMetres } from '../format/exactNumbers';
+import type { Formatter } from '../format/formatter';
+import { formatRange } from '../format/lengthInput';
+import {
+  DISTANCE_RANGE_M,
+  MAX_WAYPOINTS_PER_ROUTE,
+  ROUTE_NAME_RULE,
+} from '../limits';
+import { countCodePoints } from '../format/text';
+
+export type RouteTool = 'duplicate' | 'reverse' | 'thereAndBack';
+
+const NAME_SUFFIXES: Record<RouteTool, string> = {
+  duplicate: ' (copy)',
+  reverse: ' (reversed)',
+  thereAndBack: ' (there and back)',
+};
+
+/** Shortens `name` where the suffix would take it past the limit. */
+export function deriveRouteName(name: string, tool: RouteTool): string {
+  const suffix = NAME_SUFFIXES[tool];
+  const maxLength = ROUTE_NAME_RULE.maxLength - suffix.length;
+  if (countCodePoints(name) <= maxLength) {
+    return name + suffix;
+  }
+  const shortenedName = Array.from(name)
+    .slice(0, maxLength - 1)
+    .join('');
+  return `${shortenedName.trimEnd()}…${suffix}`;
+}
+
+/** The reason, for the walker, why `tool` cannot apply to `waypoints`; `undefined` when it can. */
+export function findToolRefusal(
+  waypoints: readonly WaypointFields[],
+  tool: RouteTool,
+  formatter: Formatter,
+): string | undefined {
+  if (tool === 'duplicate') {
+    return undefined;
+  }
+  if (waypoints.length < 2) {
+    return 'Add at least two waypoints first';
+  }
+  if (waypoints[0].distanceM !== 0) {
+    return 'Add a waypoint at 0 first, or the way back would come out too short';
+  }
+  if (tool === 'reverse') {
+    return undefined;
+  }
+  const lengthM = waypoints[waypoints.length - 1].distanceM * 2;
+  if (lengthM > DISTANCE_RANGE_M.max) {
+    const range = formatRange(
+      DISTANCE_RANGE_M,
+      formatter.distanceUnit,
+      formatter.separators,
+    );
+    return `It would be ${formatter.formatLength(lengthM).text}, and a route can be ${range}`;
+  }
+  const waypointCount = waypoints.length * 2 - 1;
+  if (waypointCount > MAX_WAYPOINTS_PER_ROUTE) {
+    return `It would have ${formatter.formatCount(waypointCount, 'waypoint')}, and a route can have up to ${formatter.formatCount(MAX_WAYPOINTS_PER_ROUTE, 'waypoint')}`;
+  }
+  return undefined;
+}
+
+/** The waypoints in reverse order, each at `endDistanceM` minus its distance. */
+function mirrorWaypoints(
+  waypoints: readonly WaypointFields[],
+  endDistanceM: number,
+): WaypointFields[] {
+  return waypoints
+    .map(({ distanceM, heightM, label }) => ({
+      distanceM: subtractMetres(endDistanceM, distanceM),
+      heightM,
+      label,
+    }))
+    .reverse();
+}
+
+/** Requires that `findToolRefusal` returns `undefined` for the same arguments. */
+export function deriveWaypoints(
+  waypoints: readonly WaypointFields[],
+  tool: RouteTool,
+): readonly WaypointFields[] {
+  if (tool === 'duplicate') {
+    return waypoints;
+  }
+  const lengthM = waypoints[waypoints.length - 1].distanceM;
+  return tool === 'reverse'
+    ? mirrorWaypoints(waypoints, lengthM)
+    : [...waypoints, ...mirrorWaypoints(waypoints.slice(0, -1), lengthM * 2)];
+}

@@ -1,0 +1,70 @@
+import type { ProfilePoint } from '../entities';
+import { subtractMetres } from '../format/exactNumbers';
+
+export type SlopeDirection = 'ascent' | 'descent';
+
+/** A climb or a descent: a maximal run of legs in one direction. */
+export interface Slope {
+  direction: SlopeDirection;
+  startIndex: number;
+  endIndex: number;
+  startDistanceM: number;
+  endDistanceM: number;
+  /** Positive in both directions. */
+  heightChangeM: number;
+}
+
+type SlopeBounds = Pick<Slope, 'direction' | 'startIndex' | 'endIndex'>;
+
+/** Level legs inside a run belong to it. Level legs between two runs belong to neither. */
+export function findSlopes(points: readonly ProfilePoint[]): Slope[] {
+  const runs: SlopeBounds[] = [];
+  let run: SlopeBounds | undefined;
+  for (let index = 1; index < points.length; index++) {
+    const riseM = points[index].heightM - points[index - 1].heightM;
+    if (riseM === 0) {
+      continue;
+    }
+    const direction = riseM > 0 ? 'ascent' : 'descent';
+    if (run?.direction === direction) {
+      run.endIndex = index;
+    } else {
+      run = { direction, startIndex: index - 1, endIndex: index };
+      runs.push(run);
+    }
+  }
+
+  return runs.map(({ direction, startIndex, endIndex }) => ({
+    direction,
+    startIndex,
+    endIndex,
+    startDistanceM: points[startIndex].distanceM,
+    endDistanceM: points[endIndex].distanceM,
+    heightChangeM: Math.abs(
+      subtractMetres(points[endIndex].heightM, points[startIndex].heightM),
+    ),
+  }));
+}
+
+export interface SlopeSummary {
+  count: number;
+  maxHeightChangeM: number;
+}
+
+export function summarizeSlopes(
+  slopes: readonly Slope[],
+): Record<SlopeDirection, SlopeSummary> {
+  const summaries = {
+    ascent: { count: 0, maxHeightChangeM: 0 },
+    descent: { count: 0, maxHeightChangeM: 0 },
+  };
+  for (const { direction, heightChangeM } of slopes) {
+    const summary = summaries[direction];
+    summary.count += 1;
+    summary.maxHeightChangeM = Math.max(
+      summary.maxHeightChangeM,
+      heightChangeM,
+    );
+  }
+  return summaries;
+}

@@ -1,0 +1,178 @@
+import { getMonth, getYear, type Month } from '../format/dates';
+import type { Route, Walk } from '../entities';
+import { toMetres, toMicrometres } from '../format/exactNumbers';
+import {
+  compareDescending,
+  compareWalksNewestFirst,
+  type RouteRecord,
+} from '../routeRecord';
+
+export interface WalkSums {
+  walkCount: number;
+  durationS: number;
+  distanceM: number;
+  ascentM: number;
+  descentM: number;
+}
+
+export interface RankedRoute {
+  route: Route;
+  /** Metres or seconds, according to the ranking. */
+  value: number;
+}
+
+export interface Totals extends WalkSums {
+  /** `null` when no walk has any ascent. */
+  biggestAscentWalk: Walk | null;
+  longestWalk: Walk;
+  /** Months without walks are absent. */
+  sumsByMonth: ReadonlyMap<Month, WalkSums>;
+  /** Newest first. */
+  durationByYear: readonly { year: string; durationS: number }[];
+  /** The rankings are in descending order, and omit routes whose value is 0. */
+  distanceByRoute: readonly RankedRoute[];
+  durationByRoute: readonly RankedRoute[];
+}
+
+interface ExactSums {
+  walkCount: number;
+  durationS: number;
+  distanceUm: number;
+  ascentUm: number;
+  descentUm: number;
+}
+
+function createExactSums(): ExactSums {
+  return {
+    walkCount: 0,
+    durationS: 0,
+    distanceUm: 0,
+    ascentUm: 0,
+    descentUm: 0,
+  };
+}
+
+function toWalkSums({
+  walkCount,
+  durationS,
+  distanceUm,
+  ascentUm,
+  descentUm,
+}: ExactSums): WalkSums {
+  return {
+    walkCount,
+    durationS,
+    distanceM: toMetres(distanceUm),
+    ascentM: toMetres(ascentUm),
+    descentM: toMetres(descentUm),
+  };
+}
+
+export const EMPTY_WALK_SUMS = toWalkSums(createExactSums());
+
+function addExactSums(first: ExactSums, second: ExactSums): ExactSums {
+  return {
+    walkCount: first.walkCount + second.walkCount,
+    durationS: first.durationS + second.durationS,
+    distanceUm: first.distanceUm + second.distanceUm,
+    ascentUm: first.ascentUm + second.ascentUm,
+    descentUm: first.descentUm + second.descentUm,
+  };
+}
+
+/** Of two walks, the one with the greater `field`. A tie goes to the earlier walk. */
+function pickGreater(
+  first: Walk,
+  second: Walk,
+  field: 'routeAscentM' | 'durationS',
+): Walk {
+  return (first[field] - second[field] ||
+    compareWalksNewestFirst(first, second)) > 0
+    ? first
+    : second;
+}
+
+function rankRoutes(entries: RankedRoute[]): RankedRoute[] {
+  return entries
+    .filter(entry => entry.value > 0)
+    .sort(
+      (first, second) =>
+        second.value - first.value ||
+        compareDescending(second.route.createdAt, first.route.createdAt),
+    );
+}
+
+function sumDurationByYear(
+  sumsByMonth: Map<Month, ExactSums>,
+): Totals['durationByYear'] {
+  const durationsByYear = new Map<string, number>();
+  sumsByMonth.forEach(({ durationS }, month) => {
+    const year = getYear(month);
+    durationsByYear.set(year, (durationsByYear.get(year) ?? 0) + durationS);
+  });
+  return Array.from(durationsByYear, ([year, durationS]) => ({
+    year,
+    durationS,
+  })).sort((first, second) => compareDescending(first.year, second.year));
+}
+
+/** Reads each walk once, and only its snapshots. Returns `null` when there are no walks. */
+export function computeTotals(records: readonly RouteRecord[]): Totals | null {
+  const walkedRecords = records.filter(record => record.walks.length > 0);
+  if (walkedRecords.length === 0) {
+    return null;
+  }
+
+  const sumsByMonth = new Map<Month, ExactSums>();
+  const distances: RankedRoute[] = [];
+  const durations: RankedRoute[] = [];
+  let biggestAscentWalk = walkedRecords[0].walks[0];
+  let longestWalk = biggestAscentWalk;
+
+  for (const { route, walks } of walkedRecords) {
+    let routeDistanceUm = 0;
+    let routeDurationS = 0;
+    for (const walk of walks) {
+      const { durationS, routeAscentM } = walk;
+      const distanceUm = toMicrometres(walk.routeLengthM);
+      const month = getMonth(walk.date);
+      let sums = sumsByMonth.get(month);
+      if (sums === undefined) {
+        sums = createExactSums();
+        sumsByMonth.set(month, sums);
+      }
+      sums.walkCount += 1;
+      sums.durationS += durationS;
+      sums.distanceUm += distanceUm;
+      sums.ascentUm += toMicrometres(routeAscentM);
+      sums.descentUm += toMicrometres(walk.routeDescentM);
+      routeDistanceUm += distanceUm;
+      routeDurationS += durationS;
+      if (routeAscentM >= biggestAscentWalk.routeAscentM) {
+        biggestAscentWalk = pickGreater(
+          walk,
+          biggestAscentWalk,
+          'routeAscentM',
+        );
+      }
+      if (durationS >= longestWalk.durationS) {
+        longestWalk = pickGreater(walk, longestWalk, 'durationS');
+      }
+    }
+    distances.push({ route, value: toMetres(routeDistanceUm) });
+    durations.push({ route, value: routeDurationS });
+  }
+
+  return {
+    ...toWalkSums(Array.from(sumsByMonth.values()).reduce(addExactSums)),
+    biggestAscentWalk:
+      biggestAscentWalk.routeAscentM > 0 ? biggestAscentWalk : null,
+    longestWalk,
+    sumsByMonth: new Map(
+      Array.from(sumsByMonth, ([month, sums]) => [month, toWalkSums(sums)]),
+    ),
+    durationByYear: sumDurationByYear(sumsByMonth),
+    distanceByRoute: rankRoutes(distances),
+    durationByRoute: rankRoutes(durations),
+  };
+}
