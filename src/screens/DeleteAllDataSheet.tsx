@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { ShareIcon } from '../components/common/icons';
-import { TypedConfirmationSheet } from '../components/settings/TypedConfirmationSheet';
+import { TypedConfirmationSheet } from '../components/sheets/TypedConfirmationSheet';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useDataSummary } from '../hooks/useDataSummary';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';

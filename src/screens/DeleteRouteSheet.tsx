@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { LinkButton } from '../components/common/LinkButton';
-import { Sheet } from '../components/common/Sheet';
+import { Sheet } from '../components/sheets/Sheet';
 import { useAppDispatch } from '../hooks/storeHooks';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';
 import { useFormatter } from '../hooks/useFormatter';

@@ -3,7 +3,7 @@ import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { FileXIcon } from '../components/common/icons';
 import { RowContent } from '../components/common/RowContent';
-import { Sheet } from '../components/common/Sheet';
+import { Sheet } from '../components/sheets/Sheet';
 import { Surface } from '../components/common/Surface';
 import { RestoreSummary } from '../components/settings/RestoreSummary';
 import { useAnnouncement } from '../hooks/announcements';

@@ -8,7 +8,7 @@ import {
   RepeatIcon,
   TrashIcon,
 } from '../components/common/icons';
-import { Sheet } from '../components/common/Sheet';
+import { Sheet } from '../components/sheets/Sheet';
 import { findToolRefusal, type RouteTool } from '../domain/routes/routeTools';
 import { useAppDispatch } from '../hooks/storeHooks';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';

@@ -9,12 +9,12 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../components/common/Button';
-import { ChipGroup } from '../components/common/ChipGroup';
+import { ChipGroup } from '../components/forms/ChipGroup';
 import { EmptyMessage } from '../components/common/EmptyMessage';
 import { PlusIcon } from '../components/common/icons';
 import { RidgeIllustration } from '../components/common/illustrations';
 import { Screen } from '../components/common/Screen';
-import { SearchField } from '../components/common/SearchField';
+import { SearchField } from '../components/forms/SearchField';
 import { TabTitle } from '../components/common/TabTitle';
 import { VirtualList } from '../components/common/VirtualList';
 import {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProfileChart } from '../components/charts/ProfileChart';
 import { AppText } from '../components/common/AppText';
 import { getGroupPosition } from '../components/common/GroupedRow';
-import { HeightChangeTiles } from '../components/common/HeightChangeTiles';
+import { HeightChangeTiles } from '../components/figures/HeightChangeTiles';
 import { Screen } from '../components/common/Screen';
 import { StackHeader } from '../components/common/StackHeader';
 import { Surface } from '../components/common/Surface';

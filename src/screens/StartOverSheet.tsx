@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../components/common/AppText';
-import { TypedConfirmationSheet } from '../components/settings/TypedConfirmationSheet';
+import { TypedConfirmationSheet } from '../components/sheets/TypedConfirmationSheet';
 import { useAppDispatch } from '../hooks/storeHooks';
 import { startOver } from '../store/startupThunks';
 

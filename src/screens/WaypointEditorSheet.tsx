@@ -2,16 +2,16 @@ import { useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 import { Button } from '../components/common/Button';
 import { LinkButton } from '../components/common/LinkButton';
-import { Sheet } from '../components/common/Sheet';
+import { Sheet } from '../components/sheets/Sheet';
 import { DraftProfilePreview } from '../components/waypoints/DraftProfilePreview';
 import { WaypointInputs } from '../components/waypoints/WaypointInputs';
 import { createDraftProfile } from '../domain/routes/draftProfile';
 import { announceMessage } from '../hooks/announcements';
-import { useEditedRow } from '../hooks/useEditedRow';
-import { useFormSheet } from '../hooks/useFormSheet';
+import { useEditedRow } from '../hooks/forms/useEditedRow';
+import { useFormSheet } from '../hooks/forms/useFormSheet';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import { useScreenLayout } from '../hooks/useScreenLayout';
-import { useWaypointForm } from '../hooks/useWaypointForm';
+import { useWaypointForm } from '../hooks/forms/useWaypointForm';
 import type { ScreenProps } from '../navigation/routeParams';
 import {
   insertWaypoint,

@@ -13,7 +13,7 @@ import { LAYOUT } from '../../styles/layout';
 import { BORDER_WIDTH, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
-import { HeightChange } from '../common/HeightChange';
+import { HeightChange } from '../figures/HeightChange';
 import { IconButton } from '../common/IconButton';
 import { PencilIcon } from '../common/icons';
 import { NO_SELECTION } from './ChartMarker';

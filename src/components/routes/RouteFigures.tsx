@@ -8,8 +8,8 @@ import {
 } from '../../domain/routes/slopes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { FigureStrip } from '../common/FigureStrip';
-import { HeightChangeTiles } from '../common/HeightChangeTiles';
+import { FigureStrip } from '../figures/FigureStrip';
+import { HeightChangeTiles } from '../figures/HeightChangeTiles';
 
 interface RouteFiguresProps {
   stats: ProfileStats;

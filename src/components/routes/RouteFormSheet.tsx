@@ -5,12 +5,12 @@ import {
   parseRouteDraft,
   type RouteDraft,
 } from '../../domain/routes/routeForm';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useErrorVisibility } from '../../hooks/useErrorVisibility';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
+import { useErrorVisibility } from '../../hooks/forms/useErrorVisibility';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { Button } from '../common/Button';
-import { Sheet } from '../common/Sheet';
-import { TextField } from '../common/TextField';
+import { Sheet } from '../sheets/Sheet';
+import { TextField } from '../forms/TextField';
 
 interface RouteFormSheetProps {
   title: string;

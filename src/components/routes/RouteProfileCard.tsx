@@ -14,7 +14,7 @@ import { SPACING } from '../../styles/metrics';
 import { ProfilePlaceholder } from '../charts/ProfilePlaceholder';
 import { ProfileSilhouette } from '../charts/ProfileSilhouette';
 import { AppText } from '../common/AppText';
-import { HeightChange } from '../common/HeightChange';
+import { HeightChange } from '../figures/HeightChange';
 import { PressTarget } from '../common/PressTarget';
 import { Surface } from '../common/Surface';
 

@@ -14,7 +14,7 @@ import { ShareBar } from '../charts/ShareBar';
 import { AppText } from '../common/AppText';
 
 import { GroupedRow, type GroupPosition } from '../common/GroupedRow';
-import { HeightChange } from '../common/HeightChange';
+import { HeightChange } from '../figures/HeightChange';
 import { PressTarget } from '../common/PressTarget';
 
 interface SlopeRowProps extends GroupPosition {

@@ -7,7 +7,7 @@ import type {
 } from '../../domain/settings';
 import { SPACING } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
-import { SegmentedControl } from '../common/SegmentedControl';
+import { SegmentedControl } from '../forms/SegmentedControl';
 import { Surface } from '../common/Surface';
 
 const UNIT_OPTIONS: readonly { value: UnitSystem; label: string }[] = [

@@ -7,7 +7,7 @@ import { LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
-import { FigureText } from '../common/FigureText';
+import { FigureText } from '../figures/FigureText';
 import { Icon } from '../common/Icon';
 import { ChevronRightIcon, ClockIcon } from '../common/icons';
 import { ReadableGroup } from '../common/ReadableGroup';

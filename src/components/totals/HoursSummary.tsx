@@ -7,7 +7,7 @@ import type { Totals } from '../../domain/walks/totals';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { LAYOUT } from '../../styles/layout';
-import { FigureStrip } from '../common/FigureStrip';
+import { FigureStrip } from '../figures/FigureStrip';
 import { getGroupPosition } from '../common/GroupedRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { HoursCard } from './HoursCard';

@@ -18,13 +18,13 @@ import { LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { MonthlyBars } from '../charts/MonthlyBars';
 import { AppText } from '../common/AppText';
-import { DirectionArrow } from '../common/DirectionArrow';
-import { FigureText } from '../common/FigureText';
+import { DirectionArrow } from '../figures/DirectionArrow';
+import { FigureText } from '../figures/FigureText';
 
 import { IconButton } from '../common/IconButton';
 import { ChevronLeftIcon, ChevronRightIcon } from '../common/icons';
 import { ReadableGroup } from '../common/ReadableGroup';
-import { SegmentedControl } from '../common/SegmentedControl';
+import { SegmentedControl } from '../forms/SegmentedControl';
 import { Surface } from '../common/Surface';
 
 const METRIC_OPTIONS: readonly { value: MonthlyMetric; label: string }[] = [

@@ -9,7 +9,7 @@ import { LAYOUT } from '../../styles/layout';
 import { CONTROL_HEIGHT, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
-import { FieldFrame } from '../common/FieldFrame';
+import { FieldFrame } from '../forms/FieldFrame';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import {
@@ -18,7 +18,7 @@ import {
   ChevronRightIcon,
 } from '../common/icons';
 import { PressTarget } from '../common/PressTarget';
-import { RevealOnMount } from '../common/RevealOnMount';
+import { RevealOnMount } from '../forms/RevealOnMount';
 
 interface DateFieldProps {
   date: LocalDate;

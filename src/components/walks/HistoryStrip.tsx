@@ -5,7 +5,7 @@ import type { WalkHistory } from '../../domain/walks/walkHistory';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { AppText } from '../common/AppText';
-import { FigureStrip } from '../common/FigureStrip';
+import { FigureStrip } from '../figures/FigureStrip';
 import { Surface } from '../common/Surface';
 
 interface HistoryStripProps {

@@ -9,7 +9,7 @@ import { LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
-import { DirectionArrow } from '../common/DirectionArrow';
+import { DirectionArrow } from '../figures/DirectionArrow';
 import { GroupedRow, type GroupPosition } from '../common/GroupedRow';
 import { Icon } from '../common/Icon';
 import { ArrowRightIcon, CheckIcon } from '../common/icons';

@@ -6,9 +6,9 @@ import { WEATHER_KINDS, type Weather } from '../../domain/entities';
 import { DURATION_RANGE_S } from '../../domain/limits';
 import type { WalkDraft, WalkErrors } from '../../domain/walks/walkForm';
 import { EqualColumns } from '../common/EqualColumns';
-import { FieldError } from '../common/FieldError';
-import { PickerField, type PickerOption } from '../common/PickerField';
-import { TextField } from '../common/TextField';
+import { FieldError } from '../forms/FieldError';
+import { PickerField, type PickerOption } from '../forms/PickerField';
+import { TextField } from '../forms/TextField';
 import { DateField } from './DateField';
 import { WEATHER_DISPLAY } from './weather';
 

@@ -11,7 +11,7 @@ import { RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { ProfileSilhouette } from '../charts/ProfileSilhouette';
 import { AppText } from '../common/AppText';
-import { HeightChange } from '../common/HeightChange';
+import { HeightChange } from '../figures/HeightChange';
 import { Surface } from '../common/Surface';
 
 function describePrevious(

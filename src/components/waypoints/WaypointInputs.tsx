@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { toggleSign } from '../../domain/format/lengthInput';
 import { KILOMETRE, METRE, type LengthUnit } from '../../domain/format/units';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
-import type { WaypointFormState } from '../../hooks/useWaypointForm';
+import type { WaypointFormState } from '../../hooks/forms/useWaypointForm';
 import { LAYOUT } from '../../styles/layout';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
@@ -11,8 +11,8 @@ import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { DiffIcon } from '../common/icons';
 import { PressTarget } from '../common/PressTarget';
-import { Segment } from '../common/SegmentedControl';
-import { TextField } from '../common/TextField';
+import { Segment } from '../forms/SegmentedControl';
+import { TextField } from '../forms/TextField';
 
 /** On iOS a return key type would add a toolbar above the keypad. */
 const KEYPAD_PROPS = {

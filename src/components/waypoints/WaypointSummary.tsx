@@ -6,7 +6,7 @@ import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
-import { HeightChange } from '../common/HeightChange';
+import { HeightChange } from '../figures/HeightChange';
 import { Icon } from '../common/Icon';
 import { MountainIcon } from '../common/icons';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import type { FieldErrors, Result } from '../domain/Result';
-import { announceMessage } from './announcements';
+import type { FieldErrors, Result } from '../../domain/Result';
+import { announceMessage } from '../announcements';
 
 export interface ErrorVisibility {
   /** From a refused save until the next accepted one. */

@@ -4,7 +4,7 @@ import type { SlopeDirection } from '../../domain/routes/slopes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
-import { AppText } from './AppText';
+import { AppText } from '../common/AppText';
 import { DirectionArrow } from './DirectionArrow';
 
 interface HeightChangeProps {

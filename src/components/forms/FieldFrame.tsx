@@ -8,7 +8,7 @@ import {
   SPACING,
 } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
-import { AppText } from './AppText';
+import { AppText } from '../common/AppText';
 import { FieldError } from './FieldError';
 
 interface FieldFrameProps {

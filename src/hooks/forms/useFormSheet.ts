@@ -1,7 +1,7 @@
-import type { WriteThunk } from '../store/commitWrite';
-import { useAppDispatch } from './storeHooks';
+import type { WriteThunk } from '../../store/commitWrite';
+import { useAppDispatch } from '../storeHooks';
 import { useDiscardGuard, type DiscardGuard } from './useDiscardGuard';
-import { useExclusiveTask } from './useExclusiveTask';
+import { useExclusiveTask } from '../useExclusiveTask';
 
 /** A form that can be saved several times without closing. */
 export interface RepeatableForm<Fields> {

@@ -6,7 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, type View } from 'react-native';
-import { RevealContext } from '../../hooks/useScrollReveal';
+import { RevealContext } from '../../hooks/forms/useScrollReveal';
 import { SPACING } from '../../styles/metrics';
 import { TEXT_STYLES } from '../../styles/typography';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';

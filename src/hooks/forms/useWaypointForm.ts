@@ -1,16 +1,16 @@
 import { useMemo, useState } from 'react';
-import type { Waypoint, WaypointFields } from '../domain/entities';
-import type { FieldErrors } from '../domain/Result';
-import { KILOMETRE, METRE, type LengthUnit } from '../domain/format/units';
+import type { Waypoint, WaypointFields } from '../../domain/entities';
+import type { FieldErrors } from '../../domain/Result';
+import { KILOMETRE, METRE, type LengthUnit } from '../../domain/format/units';
 import {
   evaluateWaypointDraft,
   type WaypointDraft,
   type WaypointForm,
-} from '../domain/routes/waypointForm';
-import { distanceInputUnitChanged } from '../store/sessionSlice';
-import { useAppDispatch, useAppSelector } from './storeHooks';
+} from '../../domain/routes/waypointForm';
+import { distanceInputUnitChanged } from '../../store/sessionSlice';
+import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { useErrorVisibility } from './useErrorVisibility';
-import { useFormatter } from './useFormatter';
+import { useFormatter } from '../useFormatter';
 import type { RepeatableForm } from './useFormSheet';
 
 export interface WaypointFormState

@@ -3,10 +3,10 @@ import { StyleSheet, type KeyboardTypeOptions } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { AppTextInput } from './AppTextInput';
-import { Icon } from './Icon';
-import { IconButton } from './IconButton';
-import { CloseIcon, SearchIcon } from './icons';
-import { Surface } from './Surface';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { CloseIcon, SearchIcon } from '../common/icons';
+import { Surface } from '../common/Surface';
 
 interface SearchFieldProps {
   label: string;

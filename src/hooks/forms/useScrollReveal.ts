@@ -1,6 +1,6 @@
 import { createContext, useCallback, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
-import { SPACING } from '../styles/metrics';
+import { SPACING } from '../../styles/metrics';
 
 type RevealView = (view: View | null) => void;
 

@@ -4,8 +4,8 @@ import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
-import { AppText } from './AppText';
-import { PressTarget } from './PressTarget';
+import { AppText } from '../common/AppText';
+import { PressTarget } from '../common/PressTarget';
 
 export interface ChoiceProps<Value> {
   label: string;

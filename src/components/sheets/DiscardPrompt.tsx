@@ -5,10 +5,10 @@ import { useAnnouncement } from '../../hooks/announcements';
 import { LAYOUT } from '../../styles/layout';
 import { RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { LinkButton } from './LinkButton';
-import { Surface } from './Surface';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { LinkButton } from '../common/LinkButton';
+import { Surface } from '../common/Surface';
 
 const TITLE = 'Discard changes?';
 

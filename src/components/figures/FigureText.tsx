@@ -6,7 +6,7 @@ import { useScreenLayout } from '../../hooks/useScreenLayout';
 import type { ColorToken } from '../../styles/colors';
 import { SPACING } from '../../styles/metrics';
 import { TEXT_STYLES, type TextVariant } from '../../styles/typography';
-import { AppText } from './AppText';
+import { AppText } from '../common/AppText';
 
 const VARIANTS_BY_SIZE = [
   'figureLarge',

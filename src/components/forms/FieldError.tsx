@@ -1,8 +1,8 @@
 import { useContext, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RevealContext } from '../../hooks/useScrollReveal';
+import { RevealContext } from '../../hooks/forms/useScrollReveal';
 import { SPACING } from '../../styles/metrics';
-import { AppText } from './AppText';
+import { AppText } from '../common/AppText';
 
 /** Scrolls into view when it appears. */
 export function FieldError({

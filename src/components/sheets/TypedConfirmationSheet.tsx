@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { Button } from '../common/Button';
-import { Sheet } from '../common/Sheet';
-import { TextField } from '../common/TextField';
+import { Sheet } from './Sheet';
+import { TextField } from '../forms/TextField';
 
 const CONFIRMATION_WORD = 'DELETE';
 

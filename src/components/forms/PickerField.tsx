@@ -4,11 +4,11 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../styles/layout';
 import { CONTROL_HEIGHT, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
-import { AppText } from './AppText';
+import { AppText } from '../common/AppText';
 import { FieldFrame } from './FieldFrame';
-import { Icon } from './Icon';
-import { ChevronDownIcon, type LucideIcon } from './icons';
-import { PressTarget } from './PressTarget';
+import { Icon } from '../common/Icon';
+import { ChevronDownIcon, type LucideIcon } from '../common/icons';
+import { PressTarget } from '../common/PressTarget';
 import { RevealOnMount } from './RevealOnMount';
 
 export interface PickerOption<Value> {

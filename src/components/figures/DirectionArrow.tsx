@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { SlopeDirection } from '../../domain/routes/slopes';
 import { useServices } from '../../services/ServicesContext';
-import { Icon } from './Icon';
-import { ArrowDownRightIcon, ArrowUpRightIcon } from './icons';
+import { Icon } from '../common/Icon';
+import { ArrowDownRightIcon, ArrowUpRightIcon } from '../common/icons';
 
 const GLYPHS = { ascent: ArrowUpRightIcon, descent: ArrowDownRightIcon };
 const MAX_SCALE = 1.5;

@@ -8,8 +8,8 @@ import {
   SPACING,
 } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
-import { AppText } from './AppText';
-import { PressTarget } from './PressTarget';
+import { AppText } from '../common/AppText';
+import { PressTarget } from '../common/PressTarget';
 import type { ChoiceProps } from './SegmentedControl';
 
 /** A single choice, in one line that scrolls to the screen's edges. */

@@ -6,14 +6,14 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
-import { AppText } from './AppText';
+import { AppText } from '../common/AppText';
 import { DirectionArrow } from './DirectionArrow';
-import { EqualColumns } from './EqualColumns';
+import { EqualColumns } from '../common/EqualColumns';
 import { estimateFigureWidth, FigureText } from './FigureText';
-import { Icon } from './Icon';
-import { ChevronRightIcon } from './icons';
-import { ReadableGroup } from './ReadableGroup';
-import { Surface } from './Surface';
+import { Icon } from '../common/Icon';
+import { ChevronRightIcon } from '../common/icons';
+import { ReadableGroup } from '../common/ReadableGroup';
+import { Surface } from '../common/Surface';
 
 interface TileContent {
   label: string;

@@ -5,12 +5,12 @@ import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
 import { BORDER_WIDTH, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
-import { AppText } from './AppText';
+import { AppText } from '../common/AppText';
 import { FigureText } from './FigureText';
-import { Icon } from './Icon';
-import { ChevronRightIcon } from './icons';
-import { ReadableGroup } from './ReadableGroup';
-import { Surface } from './Surface';
+import { Icon } from '../common/Icon';
+import { ChevronRightIcon } from '../common/icons';
+import { ReadableGroup } from '../common/ReadableGroup';
+import { Surface } from '../common/Surface';
 
 export interface LabelledFigure {
   label: string;

@@ -1,6 +1,6 @@
 import { useContext, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { RevealContext } from '../../hooks/useScrollReveal';
+import { RevealContext } from '../../hooks/forms/useScrollReveal';
 
 /** Scrolls a picker that opens beneath its field into view. */
 export function RevealOnMount({

@@ -13,16 +13,19 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { DiscardGuard } from '../../hooks/useDiscardGuard';
+import type { DiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { RevealContext, useScrollReveal } from '../../hooks/useScrollReveal';
+import {
+  RevealContext,
+  useScrollReveal,
+} from '../../hooks/forms/useScrollReveal';
 import { LAYOUT } from '../../styles/layout';
 import { RADII, SCREEN_MARGIN, SPACING } from '../../styles/metrics';
 import { SPRING } from '../../styles/motion';
 import { useTheme } from '../../styles/theme';
 import { DiscardPrompt } from './DiscardPrompt';
 import { SheetHeader } from './SheetHeader';
-import { ToastHost } from './ToastHost';
+import { ToastHost } from '../common/ToastHost';
 
 interface SheetProps {
   title: string;

@@ -7,9 +7,9 @@ import { LAYOUT } from '../../styles/layout';
 import { SCREEN_MARGIN, SPACING } from '../../styles/metrics';
 import { SPRING } from '../../styles/motion';
 import { useTheme } from '../../styles/theme';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
-import { CloseIcon } from './icons';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { CloseIcon } from '../common/icons';
 
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
