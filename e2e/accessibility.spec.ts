@@ -1,13 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
-import { waitForAnimations } from './scenes/scene';
+import { waitForAnimations } from './screenStates/screenState';
 import {
   COLOR_SCHEMES,
   DISPLAY_SIZES,
-  testEachScene,
-} from './scenes/testEachScene';
+  testEachState,
+} from './screenStates/testEachState';
 import { expect } from './support/test';
 
-testEachScene(
+testEachState(
   'has no serious or critical axe finding',
   DISPLAY_SIZES.regular,
   async page => {
@@ -31,16 +31,19 @@ testEachScene(
 /** Runs in the page. Text that ends in an ellipsis by design, or scrolls sideways, does not count. */
 function findClippedText() {
   const clippedTexts = [];
-  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
-  while (walker.nextNode()) {
-    const element = walker.currentNode.parentElement!;
+  const treeWalker = document.createTreeWalker(
+    document.body,
+    NodeFilter.SHOW_TEXT,
+  );
+  while (treeWalker.nextNode()) {
+    const element = treeWalker.currentNode.parentElement!;
     let container = element;
     while (getComputedStyle(container).overflowX === 'visible') {
       container = container.parentElement!;
     }
     const { overflowX, textOverflow } = getComputedStyle(container);
     const range = document.createRange();
-    range.selectNode(walker.currentNode);
+    range.selectNode(treeWalker.currentNode);
     const text = range.getBoundingClientRect();
     const bounds = container.getBoundingClientRect();
     const isExempt =
@@ -52,7 +55,7 @@ function findClippedText() {
   return clippedTexts;
 }
 
-testEachScene(
+testEachState(
   'clips no text on a small phone at 200% text',
   DISPLAY_SIZES.smallWithLargeText,
   async page => {

@@ -71,7 +71,7 @@ test('a slide that turns vertical keeps reading and does not scroll', async ({
 }) => {
   const profile = getProfile(page);
   const { y } = await getCenter(profile);
-  const restingTop = await getTop(profile);
+  const initialTop = await getTop(profile);
   const touch = await startTouch(page, {
     x: (await getDotCenter(page, 1)).x,
     y,
@@ -82,18 +82,18 @@ test('a slide that turns vertical keeps reading and does not scroll', async ({
   await touch.release();
 
   await expect(profile).toContainText('Summit cairn');
-  expect(await getTop(profile)).toBe(restingTop);
+  expect(await getTop(profile)).toBe(initialTop);
 });
 
 test('a vertical swipe that starts on the chart scrolls and selects nothing', async ({
   page,
 }) => {
   const profile = getProfile(page);
-  const restingTop = await getTop(profile);
+  const initialTop = await getTop(profile);
 
   await dragBy(profile, { x: 10, y: -160 });
 
-  await expect.poll(() => getTop(profile)).toBeLessThan(restingTop - 100);
+  await expect.poll(() => getTop(profile)).toBeLessThan(initialTop - 100);
   await expect(profile).toHaveAttribute(
     'aria-valuetext',
     'No waypoint selected',

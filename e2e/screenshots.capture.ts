@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
-import { waitForAnimations } from './scenes/scene';
+import { waitForAnimations } from './screenStates/screenState';
 import {
   COLOR_SCHEMES,
   DISPLAY_SIZES,
-  testEachScene,
-} from './scenes/testEachScene';
+  testEachState,
+} from './screenStates/testEachState';
 import { test } from './support/test';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
@@ -29,13 +29,13 @@ function measureOverflow(page: Page) {
 }
 
 for (const size of Object.values(DISPLAY_SIZES)) {
-  testEachScene(`at ${size.name}`, size, async (page, sceneName) => {
+  testEachState(`at ${size.name}`, size, async (page, stateName) => {
     async function captureBothSchemes(suffix: string) {
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
         await waitForAnimations(page);
         await page.screenshot({
-          path: `${OUTPUT_DIRECTORY}/${size.name}/${colorScheme}/${sceneName}${suffix}.png`,
+          path: `${OUTPUT_DIRECTORY}/${size.name}/${colorScheme}/${stateName}${suffix}.png`,
         });
       }
     }

@@ -23,14 +23,14 @@ test('dragging the header down closes the sheet', async ({ page }) => {
 test('a short drag returns the sheet', async ({ page }) => {
   const heading = getHeading(page, 'New route');
   const start = await getCenter(heading);
-  const restingTop = await getTop(heading);
+  const initialTop = await getTop(heading);
 
   const touch = await startTouch(page, start);
   await touch.moveTo({ x: start.x, y: start.y + 60 });
-  await expect.poll(() => getTop(heading)).toBeGreaterThan(restingTop + 20);
+  await expect.poll(() => getTop(heading)).toBeGreaterThan(initialTop + 20);
   await touch.release();
 
-  await expect.poll(() => getTop(heading)).toBeCloseTo(restingTop, -1);
+  await expect.poll(() => getTop(heading)).toBeCloseTo(initialTop, -1);
 });
 
 test('dragging a sheet with unsaved input asks before closing it', async ({

@@ -89,14 +89,14 @@ test.describe('on Route detail', () => {
   }) => {
     const row = getWaypointRow(page, '4.00 km');
     const start = await getCenter(row);
-    const restingLeft = await getLeft(row);
+    const initialLeft = await getLeft(row);
 
     const touch = await startTouch(page, start);
     await touch.moveTo({ x: start.x - 70, y: start.y });
-    await expect.poll(() => getLeft(row)).toBeLessThan(restingLeft - 30);
+    await expect.poll(() => getLeft(row)).toBeLessThan(initialLeft - 30);
     await touch.release();
 
-    await expect.poll(() => getLeft(row)).toBe(restingLeft);
+    await expect.poll(() => getLeft(row)).toBe(initialLeft);
     await expectWaypointDistances(page, RIDGE_LOOP_DISTANCES);
   });
 
@@ -157,15 +157,15 @@ test.describe('on Route detail', () => {
   }) => {
     const row = getWaypointRow(page, '2.00 km');
     const start = await getCenter(page.getByTestId('drag-handle').nth(1));
-    const restingTop = await getTop(row);
+    const initialTop = await getTop(row);
 
     const touch = await startTouch(page, start);
     await touch.moveTo({ x: start.x, y: start.y + 120 });
-    await expect.poll(() => getTop(row)).toBeGreaterThan(restingTop + 80);
+    await expect.poll(() => getTop(row)).toBeGreaterThan(initialTop + 80);
     await touch.moveTo({ x: start.x, y: start.y + 24 });
     await touch.release();
 
-    await expect.poll(() => getTop(row)).toBe(restingTop);
+    await expect.poll(() => getTop(row)).toBe(initialTop);
     // Not retried: a toast disappears after its timeout.
     expect(await page.getByRole('alert').count()).toBe(0);
   });
@@ -200,7 +200,7 @@ test.describe('in "Show all" after scrolling has recycled the rows', () => {
   });
 
   test('a row that reuses the swiped row is not offset', async ({ page }) => {
-    const restingLeft = await getLeft(getWaypointRow(page, '5.00 km'));
+    const initialLeft = await getLeft(getWaypointRow(page, '5.00 km'));
     await dragBy(getWaypointRow(page, '5.00 km'), { x: -140 });
     await expect(getHeading(page, '299 waypoints')).toBeVisible();
 
@@ -214,6 +214,6 @@ test.describe('in "Show all" after scrolling has recycled the rows', () => {
           ),
         ]),
       )
-      .toEqual([restingLeft]);
+      .toEqual([initialLeft]);
   });
 });

@@ -109,7 +109,7 @@ function createRepository(
         await connection.execute('PRAGMA wal_checkpoint(TRUNCATE)');
       }),
 
-    // Bypasses the queue, which a statement that never answers would block.
+    // Bypasses the queue, which a statement that never settles would block.
     close: () => connection.close(),
   };
 }

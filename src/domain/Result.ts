@@ -1,4 +1,4 @@
-/** `error` is text for the walker, or a map of such texts by field. */
+/** `error` is text for the user, or a map of such texts by field. */
 export type Result<Value, Failure = string> =
   { value: Value; error?: undefined } | { value?: undefined; error: Failure };
 

@@ -1,4 +1,4 @@
-/** A calendar date in the walker's time zone, as `YYYY-MM-DD`. */
+/** A calendar date in the user's time zone, as `YYYY-MM-DD`. */
 export type LocalDate = string;
 
 /** A UTC instant, as `Date.prototype.toISOString` writes it. */

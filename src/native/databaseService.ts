@@ -17,7 +17,7 @@ const CLOSE_TIMEOUT_MS = 3000;
 export function createDatabaseService(): DatabaseService {
   let latestConnection: NativeSqlConnection | null = null;
 
-  /** Closing rejects after a failed open, and may never answer after a hung one. Neither is fatal. */
+  /** Closing rejects after a failed open, and may never settle after a hung one. Neither is fatal. */
   async function closeLatestConnection(): Promise<void> {
     if (latestConnection !== null) {
       await withTimeout(latestConnection.close(), CLOSE_TIMEOUT_MS).catch(

@@ -12,7 +12,7 @@ import type { FileSelection } from '../services/AppServices';
 
 const LOCAL_COPY_NAME = 'import.json';
 
-/** `IN_PROGRESS` answers the second of two quick taps; the first tap's picker is still open. */
+/** `IN_PROGRESS` rejects the second of two quick taps; the first tap's picker is still open. */
 const CANCELLATION_CODES: string[] = [
   errorCodes.OPERATION_CANCELED,
   errorCodes.IN_PROGRESS,

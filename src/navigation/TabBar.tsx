@@ -15,7 +15,7 @@ import { BORDER_WIDTH, SPACING } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
 import type { TabParams } from './routeParams';
 
-const TAB_GLYPHS: Record<keyof TabParams, LucideIcon> = {
+const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
   Routes: MountainIcon,
   Totals: ChartColumnIcon,
   Settings: SettingsIcon,
@@ -75,7 +75,7 @@ export function TabBar({
               ]}
             >
               <Icon
-                glyph={TAB_GLYPHS[name as keyof TabParams]}
+                icon={TAB_ICONS[name as keyof TabParams]}
                 color={color}
                 size={22}
               />

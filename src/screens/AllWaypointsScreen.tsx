@@ -62,7 +62,7 @@ export function AllWaypointsScreen({
       footer={
         <Button
           label="Add waypoint"
-          glyph={PlusIcon}
+          icon={PlusIcon}
           onPress={() =>
             navigation.navigate('WaypointEditor', { routeId: route.id })
           }

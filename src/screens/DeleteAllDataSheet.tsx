@@ -36,7 +36,7 @@ export function DeleteAllDataSheet({
         <Button
           label="Export first"
           variant="secondary"
-          glyph={ShareIcon}
+          icon={ShareIcon}
           isBusy={isRunning}
           onPress={() => runTask(() => dispatch(exportAllData()))}
         />

@@ -52,7 +52,7 @@ export function RestoreSheet({
       >
         <Surface accessible role="alert">
           <RowContent
-            glyph={FileXIcon}
+            icon={FileXIcon}
             color="danger"
             title={fileName}
             subtitle={error}

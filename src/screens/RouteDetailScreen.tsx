@@ -46,7 +46,7 @@ export function RouteDetailScreen({
           action={
             <IconButton
               label="Route menu"
-              glyph={EllipsisIcon}
+              icon={EllipsisIcon}
               onPress={() => navigation.navigate('RouteMenu', { routeId })}
             />
           }

@@ -9,7 +9,10 @@ import {
   TrashIcon,
 } from '../components/common/icons';
 import { Sheet } from '../components/sheets/Sheet';
-import { findToolRefusal, type RouteTool } from '../domain/routes/routeTools';
+import {
+  findTransformError,
+  type RouteTransform,
+} from '../domain/routes/routeTransforms';
 import { useAppDispatch } from '../hooks/storeHooks';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';
 import { useFormatter } from '../hooks/useFormatter';
@@ -18,24 +21,24 @@ import type { ScreenProps } from '../navigation/routeParams';
 import { insertDerivedRoute } from '../store/routeThunks';
 import { showSuccess } from '../store/toastSlice';
 
-const TOOLS: readonly (Pick<ListAction, 'glyph' | 'title' | 'subtitle'> & {
-  tool: RouteTool;
+const TRANSFORMS: readonly (Pick<ListAction, 'icon' | 'title' | 'subtitle'> & {
+  transform: RouteTransform;
 })[] = [
   {
-    tool: 'duplicate',
-    glyph: CopyIcon,
+    transform: 'duplicate',
+    icon: CopyIcon,
     title: 'Duplicate',
     subtitle: 'A copy without the walks',
   },
   {
-    tool: 'reverse',
-    glyph: ArrowLeftRightIcon,
+    transform: 'reverse',
+    icon: ArrowLeftRightIcon,
     title: 'Reverse',
     subtitle: 'A new route from finish to start',
   },
   {
-    tool: 'thereAndBack',
-    glyph: RepeatIcon,
+    transform: 'thereAndBack',
+    icon: RepeatIcon,
     title: 'There and back',
     subtitle: 'A new route with the way back',
   },
@@ -51,8 +54,8 @@ export function RouteMenuSheet({
   const record = useRouteRecord(routeId);
   const { runTask } = useExclusiveTask();
 
-  async function applyTool(tool: RouteTool): Promise<void> {
-    const newRouteId = await dispatch(insertDerivedRoute(record, tool));
+  async function applyTransform(transform: RouteTransform): Promise<void> {
+    const newRouteId = await dispatch(insertDerivedRoute(record, transform));
     if (newRouteId === null) {
       return;
     }
@@ -62,39 +65,45 @@ export function RouteMenuSheet({
     }
   }
 
-  const toolActions = TOOLS.map(({ tool, ...content }): ListAction => {
-    const refusal = findToolRefusal(record.waypoints, tool, formatter);
-    return {
-      ...content,
-      subtitle: refusal ?? content.subtitle,
-      isDisabled: refusal !== undefined,
-      onPress: () => runTask(() => applyTool(tool)),
-    };
-  });
+  const transformActions = TRANSFORMS.map(
+    ({ transform, ...content }): ListAction => {
+      const validationError = findTransformError(
+        record.waypoints,
+        transform,
+        formatter,
+      );
+      return {
+        ...content,
+        subtitle: validationError ?? content.subtitle,
+        isDisabled: validationError !== undefined,
+        onPress: () => runTask(() => applyTransform(transform)),
+      };
+    },
+  );
 
   return (
     <Sheet title={record.route.name}>
       <ActionList
         actions={[
           {
-            glyph: PencilIcon,
+            icon: PencilIcon,
             title: 'Rename',
             onPress: () =>
               navigation.replace('EditRoute', { routeId, field: 'name' }),
           },
           {
-            glyph: NotebookPenIcon,
+            icon: NotebookPenIcon,
             title: 'Edit notes',
             onPress: () =>
               navigation.replace('EditRoute', { routeId, field: 'notes' }),
           },
         ]}
       />
-      <ActionList actions={toolActions} />
+      <ActionList actions={transformActions} />
       <ActionList
         actions={[
           {
-            glyph: TrashIcon,
+            icon: TrashIcon,
             title: 'Delete route',
             color: 'danger',
             onPress: () => navigation.replace('DeleteRoute', { routeId }),

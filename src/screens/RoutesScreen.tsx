@@ -132,7 +132,7 @@ export function RoutesScreen(): ReactElement {
           title="No routes yet"
           message="Type distances and heights from your map to see the shape of a walk."
         >
-          <Button label="New route" glyph={PlusIcon} onPress={openNewRoute} />
+          <Button label="New route" icon={PlusIcon} onPress={openNewRoute} />
         </EmptyMessage>
       )}
     </Screen>

@@ -47,7 +47,7 @@ export function SettingsScreen(): ReactElement {
         <ActionList
           actions={[
             {
-              glyph: ShareIcon,
+              icon: ShareIcon,
               title: 'Export all data',
               subtitle: hasRoutes
                 ? `${dataSummary} as a JSON file`
@@ -59,14 +59,14 @@ export function SettingsScreen(): ReactElement {
                 exportTask.runTask(() => dispatch(exportAllData())),
             },
             {
-              glyph: ArchiveRestoreIcon,
+              icon: ArchiveRestoreIcon,
               title: 'Restore from export',
               subtitle: 'Bring your walks to this phone',
               isBusy: restoreTask.isRunning,
               onPress: () => restoreTask.runTask(startRestore),
             },
             {
-              glyph: TrashIcon,
+              icon: TrashIcon,
               title: 'Delete all data',
               subtitle: 'Removes everything from this phone',
               color: 'danger',

@@ -55,7 +55,7 @@ export function WalkHistoryScreen({
       footer={
         <Button
           label="Log walk"
-          glyph={FootprintsIcon}
+          icon={FootprintsIcon}
           onPress={() => navigation.navigate('WalkEditor', { routeId })}
         />
       }

@@ -9,7 +9,7 @@ import { showWarning } from './toastSlice';
 /** The app that received an export can still be reading it after the share sheet has closed. */
 const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1000;
 
-/** Resolves once the file is written. It does not await the share sheet, which may never answer. */
+/** Resolves once the file is written. It does not await the share sheet, which may never settle. */
 export function exportAllData(): AppThunk<Promise<void>> {
   return async (
     dispatch,

@@ -36,7 +36,7 @@ function createPreview(
   };
 }
 
-/** Stores the chosen file's preview or its error. Resolves with `false` when the walker cancels. */
+/** Stores the chosen file's preview or its error. Resolves with `false` when the user cancels. */
 export function pickRestoreFile(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
     const selection = await services.files

@@ -2,8 +2,8 @@ import type { Route, RouteFields, WaypointFields } from '../domain/entities';
 import {
   deriveRouteName,
   deriveWaypoints,
-  type RouteTool,
-} from '../domain/routes/routeTools';
+  type RouteTransform,
+} from '../domain/routes/routeTransforms';
 import type { RouteRecord } from '../domain/routeRecord';
 import { commitWrite, type WriteThunk } from './commitWrite';
 import { recordAdded, routeRemoved, routeSaved } from './recordsSlice';
@@ -44,11 +44,11 @@ export function insertRoute(
 
 export function insertDerivedRoute(
   { route, waypoints }: RouteRecord,
-  tool: RouteTool,
+  transform: RouteTransform,
 ): InsertRouteThunk {
   return insertRoute(
-    { name: deriveRouteName(route.name, tool), notes: route.notes },
-    deriveWaypoints(waypoints, tool),
+    { name: deriveRouteName(route.name, transform), notes: route.notes },
+    deriveWaypoints(waypoints, transform),
   );
 }
 

@@ -29,7 +29,7 @@ async function migrateAndReadSchema(): Promise<string[]> {
   return values.map(([sql]) => String(sql).replace(/\s+/g, ' '));
 }
 
-test('a version 1 database opens whole', async () => {
+test('a version 1 database loads every row', async () => {
   phone.writeFile('ridgebook.db', VERSION_1_FILE);
 
   const repository = await phone.service.openRepository();

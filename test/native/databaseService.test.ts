@@ -65,7 +65,7 @@ describe('retrying', () => {
     await expectStoredRoute(await phone.service.openRepository());
   });
 
-  test('works after an open that never answers', async () => {
+  test('works after an open that never settles', async () => {
     await storeRoute();
     phone.sqlite.dropNextCall('open');
     phone.service.openRepository();
@@ -74,7 +74,7 @@ describe('retrying', () => {
     await expectStoredRoute(await phone.service.openRepository());
   });
 
-  test('works after a statement that never answers during the open', async () => {
+  test('works after a statement that never settles during the open', async () => {
     await storeRoute();
     phone.sqlite.dropNextCall('backgroundExecuteSqlBatch');
     phone.service.openRepository();
@@ -83,7 +83,7 @@ describe('retrying', () => {
     await expectStoredRoute(await phone.service.openRepository());
   });
 
-  test('works after a first load that never answers', async () => {
+  test('works after a first load that never settles', async () => {
     await storeRoute();
     const repository = await phone.service.openRepository();
     phone.sqlite.dropNextCall('backgroundExecuteSqlBatch');
@@ -94,7 +94,7 @@ describe('retrying', () => {
     await expectStoredRoute(await phone.service.openRepository());
   });
 
-  test('works when closing the previous connection never answers', async () => {
+  test('works when closing the previous connection never settles', async () => {
     await storeRoute();
     await phone.service.openRepository();
     phone.sqlite.dropNextCall('close');
@@ -102,7 +102,7 @@ describe('retrying', () => {
     await expectStoredRoute(await runPastTimeout(phone.service.openRepository));
   });
 
-  test('an open that answers late is abandoned in favour of the retry', async () => {
+  test('an open that settles late is abandoned in favour of the retry', async () => {
     await storeRoute();
     const resumeCalls = phone.sqlite.suspendCalls();
     const lateOpen = phone.service.openRepository();
@@ -165,7 +165,7 @@ describe.each(['ios', 'android'] as const)('archiving on %s', platform => {
     ]);
   });
 
-  test('works after a hung open whose close never answers either', async () => {
+  test('works after a hung open whose close never settles either', async () => {
     phone.writeFile('ridgebook.db', 'not a database');
     phone.sqlite.dropNextCall('open');
     phone.sqlite.dropNextCall('close');

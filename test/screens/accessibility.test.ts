@@ -136,7 +136,7 @@ describe('announcements', () => {
     expect(getAnnouncements()).toEqual(['Enter a name']);
   });
 
-  test('a field error again when Save is refused again', async () => {
+  test('a field error again when Save is rejected again', async () => {
     await renderApp();
     await addRoute('');
 

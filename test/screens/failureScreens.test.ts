@@ -101,7 +101,7 @@ test('a database from a newer version asks for an update, never for Start over',
   expect(queryButton('Start over')).toBeNull();
 });
 
-test('an open that never answers times out to the retry screen', async () => {
+test('an open that never settles times out to the retry screen', async () => {
   await renderWithOpenResult(() => new Promise(() => undefined));
   expect(screen.getByLabelText('Opening your routes')).toBeOnTheScreen();
 

@@ -92,12 +92,15 @@ test.each([
     { status: 'tooLarge', fileName: 'walks.json' },
     /larger than the 64 MB/,
   ],
-])('a %s file is refused with its cause', async (_kind, selection, message) => {
-  await selectFile(selection);
+])(
+  'a %s file is rejected with its cause',
+  async (_kind, selection, message) => {
+    await selectFile(selection);
 
-  expect(queryHeading("Can't restore this file")).toBeOnTheScreen();
-  expect(getAlerts()).toEqual([expect.stringMatching(message)]);
-});
+    expect(queryHeading("Can't restore this file")).toBeOnTheScreen();
+    expect(getAlerts()).toEqual([expect.stringMatching(message)]);
+  },
+);
 
 test('Choose another file replaces the error with the new file', async () => {
   const { files } = await selectFile(buildSelection(''));

@@ -101,32 +101,32 @@ describe('deleting', () => {
   });
 });
 
-describe('route tools', () => {
+describe('route transforms', () => {
   test.each([
     {
-      tool: 'Duplicate',
+      transform: 'Duplicate',
       name: 'Ridge loop (copy)',
       figures: ['5.00 km', '300 m', '150 m'],
     },
     {
-      tool: 'Reverse',
+      transform: 'Reverse',
       name: 'Ridge loop (reversed)',
       figures: ['5.00 km', '150 m', '300 m'],
     },
     {
-      tool: 'There and back',
+      transform: 'There and back',
       name: 'Ridge loop (there and back)',
       figures: ['10.00 km', '450 m', '450 m'],
     },
   ])(
-    '$tool opens a new route without walks',
-    async ({ tool, name, figures }) => {
+    '$transform opens a new route without walks',
+    async ({ transform, name, figures }) => {
       await renderRouteDetail({
         waypoints: GUIDEBOOK_WAYPOINTS,
         walks: [buildWalk()],
       });
 
-      await selectMenuItem(tool);
+      await selectMenuItem(transform);
 
       expect(queryHeading(name)).toBeOnTheScreen();
       expect(['Length', 'Ascent', 'Descent'].map(getFigure)).toEqual(figures);
@@ -156,27 +156,32 @@ describe('route tools', () => {
 
   test.each([
     {
-      tool: 'Reverse',
+      transform: 'Reverse',
       distancesM: [0],
       reason: 'Add at least two waypoints first',
     },
     {
-      tool: 'Reverse',
+      transform: 'Reverse',
       distancesM: [1000, 2000],
       reason: 'Add a waypoint at 0 first',
     },
     {
-      tool: 'There and back',
+      transform: 'There and back',
       distancesM: [0, 300_000],
       reason: 'It would be 600.00 km',
     },
-  ])('$tool is refused: $reason', async ({ tool, distancesM, reason }) => {
-    await renderRouteDetail({
-      waypoints: distancesM.map(distanceM => buildWaypoint({ distanceM })),
-    });
+  ])(
+    '$transform is rejected: $reason',
+    async ({ transform, distancesM, reason }) => {
+      await renderRouteDetail({
+        waypoints: distancesM.map(distanceM => buildWaypoint({ distanceM })),
+      });
 
-    await pressButton('Route menu');
+      await pressButton('Route menu');
 
-    expect(queryButton(new RegExp(`^${tool}, ${reason}`))).toBeDisabled();
-  });
+      expect(
+        queryButton(new RegExp(`^${transform}, ${reason}`)),
+      ).toBeDisabled();
+    },
+  );
 });

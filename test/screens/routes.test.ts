@@ -188,7 +188,7 @@ describe('New route', () => {
   test.each([
     ['blank', '   ', 'Enter a name'],
     ['long', 'a'.repeat(61), 'Use 60 characters or fewer (this has 61)'],
-  ])('a %s name is refused', async (_kind, name, message) => {
+  ])('a %s name is rejected', async (_kind, name, message) => {
     const { database } = await renderApp();
 
     await addRoute(name);

@@ -146,7 +146,7 @@ describe('Export all data', () => {
     expect(files.deleteExport).toHaveBeenCalledWith(EXPORT_FILE_NAME);
   });
 
-  test('a share sheet that never answers does not block the next export', async () => {
+  test('a share sheet that never settles does not block the next export', async () => {
     const { files } = await renderTab('Settings', buildRidgeLoop());
     files.shareExport.mockReturnValue(new Promise(() => undefined));
     await pressButton('Export all data');

@@ -67,7 +67,7 @@ describe('logging', () => {
     ]);
   });
 
-  test('72:01 is refused', async () => {
+  test('72:01 is rejected', async () => {
     await openNewWalk();
     await fillWalk({ hours: '72 h', minutes: '01 min' });
 

@@ -145,7 +145,7 @@ describe('errors', () => {
       ['Enter a number of kilometres', 'Enter -500 to 9,000 m'],
     ],
   ])(
-    'distance "%s" and height "%s" are refused',
+    'distance "%s" and height "%s" are rejected',
     async (distance, height, messages) => {
       const { database } = await openNewWaypoint();
       await fillWaypoint(distance, height);

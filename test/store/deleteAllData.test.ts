@@ -4,7 +4,7 @@ import { startApp } from '../../src/store/startupThunks';
 import {
   createTestStore,
   EMPTY_DATA_SET,
-  readRows,
+  getRows,
   RIDGE_LOOP,
   startTestStore,
 } from './testStore';
@@ -36,7 +36,7 @@ test('no row or setting stays stored', async () => {
   expect(storedSettings.size).toBe(0);
 });
 
-test('a database that Start over set aside is deleted', async () => {
+test('a database that Start over archived is deleted', async () => {
   const { dispatch, database } = await startTestStore(OPTIONS);
   await database.archiveDatabase();
 
@@ -62,11 +62,11 @@ test('the database is vacuumed after its rows are removed', async () => {
 
 test('a failed write keeps the rows and settings', async () => {
   const store = await startTestStore(OPTIONS);
-  const rowsBefore = readRows(store);
+  const rowsBefore = getRows(store);
   store.database.failures.write = true;
 
   expect(await store.dispatch(deleteAllData())).toBe(false);
-  expect(readRows(store)).toEqual(rowsBefore);
+  expect(getRows(store)).toEqual(rowsBefore);
   expect(Object.fromEntries(store.storedSettings)).toEqual(OPTIONS.settings);
 });
 

@@ -54,7 +54,7 @@ test('the file goes to the share sheet', async () => {
 
 test.each([
   ['is completed or cancelled', () => Promise.resolve()],
-  ['never answers', () => new Promise<void>(() => undefined)],
+  ['never settles', () => new Promise<void>(() => undefined)],
 ])(
   'a share that %s keeps the file and shows nothing',
   async (_outcome, shareExport) => {

@@ -9,7 +9,7 @@ import {
 } from '../domain/exportFixture';
 import { buildRoute, buildWalk, buildWaypoint } from '../support/factories';
 import { pickFile, restoreFile } from './restoreSteps';
-import { EMPTY_DATA_SET, readRows, startTestStore } from './testStore';
+import { EMPTY_DATA_SET, getRows, startTestStore } from './testStore';
 
 const { routes, waypoints, walks } = JSON.parse(VERSION_1_EXPORT);
 const FILE_DATA_SET = { routes, waypoints, walks };
@@ -56,12 +56,12 @@ test.each([
     "without a walk's optional text",
     changeExportRow('walks', 1, { note: undefined, weatherNote: undefined }),
   ],
-])('a version 1 export restores whole %s', async (_variant, text) => {
+])('a version 1 export restores every row %s', async (_variant, text) => {
   const store = await startTestStore();
 
   await restoreFile(store, text);
 
-  expect(readRows(store)).toEqual(FILE_ROWS);
+  expect(getRows(store)).toEqual(FILE_ROWS);
 });
 
 describe('picking a file', () => {
@@ -81,7 +81,7 @@ describe('picking a file', () => {
 
     await pickFile(store, VERSION_1_EXPORT);
 
-    expect(readRows(store)).toEqual({ records: [], dataSet: EMPTY_DATA_SET });
+    expect(getRows(store)).toEqual({ records: [], dataSet: EMPTY_DATA_SET });
   });
 
   test('can be cancelled', async () => {
@@ -106,7 +106,7 @@ test('restoring twice adds nothing', async () => {
   await restoreFile(store, VERSION_1_EXPORT);
 
   expect(await restoreFile(store, VERSION_1_EXPORT)).toBe(true);
-  expect(readRows(store)).toEqual(FILE_ROWS);
+  expect(getRows(store)).toEqual(FILE_ROWS);
 });
 
 test('a failed write changes neither rows nor settings', async () => {
@@ -114,7 +114,7 @@ test('a failed write changes neither rows nor settings', async () => {
   store.database.failures.write = true;
 
   expect(await restoreFile(store, VERSION_1_EXPORT)).toBe(false);
-  expect(readRows(store)).toEqual({ records: [], dataSet: EMPTY_DATA_SET });
+  expect(getRows(store)).toEqual({ records: [], dataSet: EMPTY_DATA_SET });
   expect(store.getState().settings).toEqual(DEFAULT_SETTINGS);
 });
 

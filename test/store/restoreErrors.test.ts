@@ -6,7 +6,7 @@ import {
 } from '../domain/exportFixture';
 import { buildWaypoint } from '../support/factories';
 import { pickFile } from './restoreSteps';
-import { readRows, RIDGE_LOOP, startTestStore } from './testStore';
+import { getRows, RIDGE_LOOP, startTestStore } from './testStore';
 
 const FOREIGN_MESSAGE =
   "This isn't a Ridgebook export. Exports have names like ridgebook-2026-10-18.json.";
@@ -130,14 +130,14 @@ test.each([
   'a file with %s gets its own message and changes nothing',
   async (_fault, text, error) => {
     const store = await startTestStore({ dataSet: RIDGE_LOOP });
-    const rowsBefore = readRows(store);
+    const rowsBefore = getRows(store);
 
     expect(await pickFile(store, text)).toEqual({ error });
-    expect(readRows(store)).toEqual(rowsBefore);
+    expect(getRows(store)).toEqual(rowsBefore);
   },
 );
 
-test('a file over 64 MB is refused with the limit', async () => {
+test('a file over 64 MB is rejected with the limit', async () => {
   const { dispatch, getState, services } = await startTestStore();
   const pickTextFile = jest
     .spyOn(services.files, 'pickTextFile')

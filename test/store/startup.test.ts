@@ -3,7 +3,7 @@ import { retryOpen, startApp, startOver } from '../../src/store/startupThunks';
 import {
   createTestStore,
   EMPTY_DATA_SET,
-  readRows,
+  getRows,
   RIDGE_LOOP,
   type TestStore,
 } from './testStore';
@@ -57,7 +57,7 @@ test('a launch loads the stored rows', async () => {
   });
 });
 
-test('an open that never answers fails after 10 s', async () => {
+test('an open that never settles fails after 10 s', async () => {
   jest
     .spyOn(store.database, 'openRepository')
     .mockImplementation(createPendingPromise);
@@ -69,7 +69,7 @@ test('an open that never answers fails after 10 s', async () => {
   expect(getStatus()).toBe('failed');
 });
 
-test('a load that never answers fails after 60 s', async () => {
+test('a load that never settles fails after 60 s', async () => {
   await replaceLoad(createPendingPromise);
   store.dispatch(startApp());
 
@@ -149,7 +149,7 @@ describe('after a failed open', () => {
     await store.dispatch(startOver());
 
     expect(getStatus()).toBe('ready');
-    expect(readRows(store)).toEqual({ records: [], dataSet: EMPTY_DATA_SET });
+    expect(getRows(store)).toEqual({ records: [], dataSet: EMPTY_DATA_SET });
   });
 
   test('Start over keeps the unreadable database', async () => {

@@ -90,6 +90,6 @@ export async function startTestStore(options?: TestStoreOptions) {
 }
 
 /** The routes, waypoints and walks in both the store and the database. */
-export function readRows({ getState, database }: TestStore) {
+export function getRows({ getState, database }: TestStore) {
   return { records: getState().records, dataSet: database.getDataSet() };
 }

@@ -10,7 +10,7 @@ import {
 import { insertWaypoint, removeWaypoint } from '../../src/store/waypointThunks';
 import { buildWalk, buildWaypoint } from '../support/factories';
 import {
-  readRows,
+  getRows,
   RIDGE_LOOP,
   startTestStore,
   type TestStore,
@@ -45,7 +45,7 @@ describe.each([
     });
   });
 
-  test('Undo brings back the identical rows', async () => {
+  test('Undo reinserts the identical rows', async () => {
     await store.dispatch(undoChange(getOfferedUndo(store)));
 
     expect(store.getState().records).toEqual(groupByRoute(DATA_SET));
@@ -73,7 +73,7 @@ describe.each([
     });
   });
 
-  test('Undo is refused once the route is deleted', async () => {
+  test('Undo is rejected once the route is deleted', async () => {
     const action = getOfferedUndo(store);
     await store.dispatch(removeRoute(ROUTE_ID));
 
@@ -85,34 +85,34 @@ describe.each([
   });
 });
 
-async function expectRefusal(
+async function expectRejection(
   store: TestStore,
   action: UndoAction,
   message: string,
 ) {
-  const rowsBefore = readRows(store);
+  const rowsBefore = getRows(store);
 
   await store.dispatch(undoChange(action));
 
   expect(store.getState().toast).toEqual({ tone: 'warning', message });
-  expect(readRows(store)).toEqual(rowsBefore);
+  expect(getRows(store)).toEqual(rowsBefore);
 }
 
-test("Undo is refused when the waypoint's distance is taken", async () => {
+test("Undo is rejected when the waypoint's distance is taken", async () => {
   const store = await startTestStore({ dataSet: DATA_SET });
   await store.dispatch(removeWaypoint(WAYPOINT));
   await store.dispatch(
     insertWaypoint(ROUTE_ID, { distanceM: 2000, heightM: 1, label: null }),
   );
 
-  await expectRefusal(
+  await expectRejection(
     store,
     getOfferedUndo(store),
     "Can't undo: a waypoint already exists at this distance",
   );
 });
 
-test('Undo is refused when the route has 10,000 waypoints again', async () => {
+test('Undo is rejected when the route has 10,000 waypoints again', async () => {
   const waypoints = Array.from({ length: 10_000 }, (_, distanceM) =>
     buildWaypoint({ distanceM }),
   );
@@ -122,20 +122,20 @@ test('Undo is refused when the route has 10,000 waypoints again', async () => {
     insertWaypoint(ROUTE_ID, { distanceM: 20_000, heightM: 1, label: null }),
   );
 
-  await expectRefusal(
+  await expectRejection(
     store,
     getOfferedUndo(store),
     "Can't undo: the route has no room for another waypoint",
   );
 });
 
-test('Undo is refused when the walk is already back', async () => {
+test('Undo is rejected when the walk is already reinserted', async () => {
   const store = await startTestStore({ dataSet: DATA_SET });
   await store.dispatch(removeWalk(OUTDATED_WALK));
   const action = getOfferedUndo(store);
   await store.dispatch(undoChange(action));
 
-  await expectRefusal(
+  await expectRejection(
     store,
     action,
     "Can't undo: the walk has already been restored",

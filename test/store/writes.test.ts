@@ -22,7 +22,7 @@ import { buildRoute, buildWalk } from '../support/factories';
 import {
   CURRENT_TIME,
   EMPTY_DATA_SET,
-  readRows,
+  getRows,
   RIDGE_LOOP,
   startTestStore,
 } from './testStore';
@@ -79,15 +79,15 @@ describe.each(WRITES)('%s', (_name, write) => {
 
   test('changes nothing when it fails', async () => {
     const store = await startTestStore({ dataSet });
-    const rowsBefore = readRows(store);
+    const rowsBefore = getRows(store);
     store.database.failures.write = true;
 
     await store.dispatch(write);
 
-    expect(readRows(store)).toEqual(rowsBefore);
+    expect(getRows(store)).toEqual(rowsBefore);
   });
 
-  test('reports a failure to the caller and the walker', async () => {
+  test('reports a failure to the caller and the user', async () => {
     const store = await startTestStore({ dataSet });
     store.database.failures.write = true;
 
@@ -162,10 +162,10 @@ describe('routes', () => {
 
     await store.dispatch(removeRoute(route.id));
 
-    expect(readRows(store)).toEqual({ records: [], dataSet: EMPTY_DATA_SET });
+    expect(getRows(store)).toEqual({ records: [], dataSet: EMPTY_DATA_SET });
   });
 
-  test('a tool adds a route without walks, and leaves the original', async () => {
+  test('a transform adds a route without walks, and leaves the original', async () => {
     const { dispatch, getState } = await startTestStore({
       dataSet: RIDGE_LOOP,
     });

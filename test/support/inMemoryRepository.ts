@@ -6,7 +6,7 @@ export interface InMemoryDatabase extends DatabaseService {
   /** While a flag is true, every operation of that kind rejects and changes nothing. */
   failures: { open: boolean; write: boolean };
   getDataSet(): DataSet;
-  /** What each `archiveDatabase` call set aside, oldest first. */
+  /** What each `archiveDatabase` call archived, oldest first. */
   getArchivedDataSets(): DataSet[];
 }
 

@@ -4,8 +4,8 @@ import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Waypoint } from '../../domain/entities';
 import {
-  readWaypoint,
-  type WaypointReading,
+  describeWaypoint,
+  type WaypointDescription,
 } from '../../domain/routes/profileText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
@@ -22,12 +22,16 @@ const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const MIN_NAME_WIDTH = 56;
 const HINT = 'Slide along the profile to read each waypoint';
 
-function ReadingLines({ reading }: { reading: WaypointReading }): ReactElement {
+function DescriptionLines({
+  description,
+}: {
+  description: WaypointDescription;
+}): ReactElement {
   const { fontScale } = useScreenLayout();
   return (
     <>
       <View style={[LAYOUT.spread, styles.besideButton]}>
-        <AppText variant="bodyStrong">{reading.position}</AppText>
+        <AppText variant="bodyStrong">{description.position}</AppText>
         <AppText
           variant="secondary"
           numberOfLines={1}
@@ -37,19 +41,19 @@ function ReadingLines({ reading }: { reading: WaypointReading }): ReactElement {
             { flexBasis: MIN_NAME_WIDTH * fontScale },
           ]}
         >
-          {reading.name}
+          {description.name}
         </AppText>
       </View>
       <View style={[LAYOUT.wrap, styles.besideButton]}>
         <AppText variant="secondary">So far</AppText>
         <HeightChange
           direction="ascent"
-          heightChangeM={reading.ascentM}
+          heightChangeM={description.ascentM}
           isPill
         />
         <HeightChange
           direction="descent"
-          heightChangeM={reading.descentM}
+          heightChangeM={description.descentM}
           isPill
         />
       </View>
@@ -80,8 +84,10 @@ export function ChartReadout({
   const formatter = useFormatter();
   const { fontScale } = useScreenLayout();
   const [index, setIndex] = useState(NO_SELECTION);
-  const reading =
-    index in waypoints ? readWaypoint(waypoints, index, formatter) : undefined;
+  const description =
+    index in waypoints
+      ? describeWaypoint(waypoints, index, formatter)
+      : undefined;
 
   useAnimatedReaction(
     () => selectedIndex.get(),
@@ -108,7 +114,7 @@ export function ChartReadout({
         aria-valuemin={0}
         aria-valuemax={waypoints.length}
         aria-valuenow={index + 1}
-        aria-valuetext={reading?.spoken ?? 'No waypoint selected'}
+        aria-valuetext={description?.spoken ?? 'No waypoint selected'}
         accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={handleStep}
       >
@@ -122,18 +128,18 @@ export function ChartReadout({
             },
           ]}
         >
-          {reading ? (
-            <ReadingLines reading={reading} />
+          {description ? (
+            <DescriptionLines description={description} />
           ) : (
             <AppText variant="secondary">{HINT}</AppText>
           )}
         </View>
       </View>
-      {reading && (
+      {description && (
         <View style={[styles.editButton, { top: chartHeight }]}>
           <IconButton
             label="Edit this waypoint"
-            glyph={PencilIcon}
+            icon={PencilIcon}
             hasBadge
             onPress={() => onEdit(waypoints[index])}
           />

@@ -45,7 +45,7 @@ export function MonthlyBars({
   const { formatTick } = useFormatter();
   const { width, fontSize } = useChartMetrics();
 
-  const [selectedColor, restingColor] = isDescent
+  const [selectedColor, inactiveColor] = isDescent
     ? [colors.descent, colors.descentBar]
     : [colors.ascent, colors.chartBar];
   const axis = createRoundAxis(
@@ -110,7 +110,7 @@ export function MonthlyBars({
                   width={barWidth}
                   height={height}
                   rx={Math.min(4, height / 2)}
-                  fill={month === selectedMonth ? selectedColor : restingColor}
+                  fill={month === selectedMonth ? selectedColor : inactiveColor}
                 />
               );
             })}

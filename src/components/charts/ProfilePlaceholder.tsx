@@ -23,7 +23,7 @@ export function ProfilePlaceholder({
         { borderColor: colors.inputBorder },
       ]}
     >
-      <Icon glyph={MountainIcon} size={isCompact ? 20 : 32} />
+      <Icon icon={MountainIcon} size={isCompact ? 20 : 32} />
       <AppText variant="secondary" style={[LAYOUT.centeredText, LAYOUT.shrink]}>
         {isCompact
           ? 'No profile yet'

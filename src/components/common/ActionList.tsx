@@ -11,7 +11,7 @@ import { RowContent, type RowContentProps } from './RowContent';
 
 export interface ListAction extends Pick<
   RowContentProps,
-  'glyph' | 'title' | 'subtitle' | 'color'
+  'icon' | 'title' | 'subtitle' | 'color'
 > {
   isDisabled?: boolean;
   isBusy?: boolean;
@@ -56,7 +56,7 @@ export function ActionList({
               {isBusy ? (
                 <ActivityIndicator aria-hidden color={colors.ascent} />
               ) : (
-                !isDisabled && <Icon glyph={ChevronRightIcon} />
+                !isDisabled && <Icon icon={ChevronRightIcon} />
               )}
             </PressTarget>
           </GroupedRow>

@@ -33,7 +33,7 @@ const VARIANTS = {
 interface ButtonProps {
   label: string;
   variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;
-  glyph?: LucideIcon;
+  icon?: LucideIcon;
   isDisabled?: boolean;
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -43,7 +43,7 @@ interface ButtonProps {
 export function Button({
   label,
   variant = 'primary',
-  glyph,
+  icon,
   isDisabled = false,
   isBusy = false,
   style,
@@ -68,7 +68,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[text]} />
       ) : (
-        glyph && <Icon glyph={glyph} color={text} />
+        icon && <Icon icon={icon} color={text} />
       )}
       <AppText
         variant="button"

@@ -5,21 +5,21 @@ import { useTheme } from '../../styles/theme';
 import type { LucideIcon } from './icons';
 
 interface IconProps {
-  glyph: LucideIcon;
+  icon: LucideIcon;
   color?: ColorToken;
   size?: number;
 }
 
 /** Decorative: the text or control around it carries the label. */
 export function Icon({
-  glyph: Glyph,
+  icon: IconComponent,
   color = 'onSurfaceMuted',
   size = 20,
 }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Glyph color={colors[color]} size={size} />
+      <IconComponent color={colors[color]} size={size} />
     </View>
   );
 }

@@ -7,11 +7,11 @@ import { Icon } from './Icon';
 import type { LucideIcon } from './icons';
 
 interface IconBadgeProps {
-  glyph: LucideIcon;
+  icon: LucideIcon;
   color?: ColorToken;
 }
 
-export function IconBadge({ glyph, color }: IconBadgeProps): ReactElement {
+export function IconBadge({ icon, color }: IconBadgeProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View
@@ -21,7 +21,7 @@ export function IconBadge({ glyph, color }: IconBadgeProps): ReactElement {
         { backgroundColor: colors.surfaceMuted },
       ]}
     >
-      <Icon glyph={glyph} color={color} />
+      <Icon icon={icon} color={color} />
     </View>
   );
 }

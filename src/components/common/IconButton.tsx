@@ -10,7 +10,7 @@ import { PressTarget } from './PressTarget';
 
 interface IconButtonProps {
   label: string;
-  glyph: LucideIcon;
+  icon: LucideIcon;
   color?: ColorToken;
   hasBadge?: boolean;
   isDisabled?: boolean;
@@ -19,7 +19,7 @@ interface IconButtonProps {
 
 export function IconButton({
   label,
-  glyph,
+  icon,
   color = 'ascent',
   hasBadge = false,
   isDisabled = false,
@@ -33,10 +33,10 @@ export function IconButton({
       style={[styles.button, LAYOUT.centered, isDisabled && styles.disabled]}
     >
       {hasBadge ? (
-        <IconBadge glyph={glyph} />
+        <IconBadge icon={icon} />
       ) : (
         <Icon
-          glyph={glyph}
+          icon={icon}
           color={isDisabled ? 'onSurfaceMuted' : color}
           size={24}
         />

@@ -22,7 +22,7 @@ export function Notice({ message, link }: NoticeProps): ReactElement {
       style={[styles.notice, !isStacked && LAYOUT.row]}
     >
       <View style={[styles.message, LAYOUT.row, !isStacked && LAYOUT.fill]}>
-        <Icon glyph={InfoIcon} />
+        <Icon icon={InfoIcon} />
         <AppText variant="secondary" style={LAYOUT.fill}>
           {message}
         </AppText>

@@ -9,7 +9,7 @@ import { IconBadge } from './IconBadge';
 import type { LucideIcon } from './icons';
 
 export interface RowContentProps {
-  glyph: LucideIcon;
+  icon: LucideIcon;
   title: string;
   subtitle?: string;
   maxSubtitleLines?: number;
@@ -22,7 +22,7 @@ const MIN_TEXT_WIDTH = 96;
 
 /** An icon badge, a title with a subtitle, and a trailing value. */
 export function RowContent({
-  glyph,
+  icon,
   title,
   subtitle,
   maxSubtitleLines,
@@ -32,7 +32,7 @@ export function RowContent({
   const { fontScale, isStacked } = useScreenLayout();
   return (
     <View style={[styles.row, LAYOUT.row]}>
-      {!isStacked && <IconBadge glyph={glyph} color={color} />}
+      {!isStacked && <IconBadge icon={icon} color={color} />}
       <View style={[LAYOUT.fill, LAYOUT.spread]}>
         <View
           style={[

@@ -23,7 +23,7 @@ export function StackHeader({
     <View style={styles.header}>
       <IconButton
         label="Back"
-        glyph={ChevronLeftIcon}
+        icon={ChevronLeftIcon}
         onPress={() => navigation.goBack()}
       />
       <View style={LAYOUT.fill}>

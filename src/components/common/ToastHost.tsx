@@ -52,7 +52,7 @@ export function ToastHost({
         style={[styles.message, LAYOUT.row, !isStacked && LAYOUT.fill]}
       >
         <Icon
-          glyph={tone === 'success' ? CircleCheckIcon : CircleAlertIcon}
+          icon={tone === 'success' ? CircleCheckIcon : CircleAlertIcon}
           color="onInverseSurface"
         />
         <AppText

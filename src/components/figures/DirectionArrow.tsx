@@ -4,7 +4,7 @@ import { useServices } from '../../services/ServicesContext';
 import { Icon } from '../common/Icon';
 import { ArrowDownRightIcon, ArrowUpRightIcon } from '../common/icons';
 
-const GLYPHS = { ascent: ArrowUpRightIcon, descent: ArrowDownRightIcon };
+const ICONS = { ascent: ArrowUpRightIcon, descent: ArrowDownRightIcon };
 const MAX_SCALE = 1.5;
 
 interface DirectionArrowProps {
@@ -18,7 +18,5 @@ export function DirectionArrow({
   size = 16,
 }: DirectionArrowProps): ReactElement {
   const scale = Math.min(useServices().getFontScale(), MAX_SCALE);
-  return (
-    <Icon glyph={GLYPHS[direction]} color={direction} size={size * scale} />
-  );
+  return <Icon icon={ICONS[direction]} color={direction} size={size * scale} />;
 }

@@ -31,7 +31,7 @@ function FigureCell({ label, figure, onPress }: LabelledFigure): ReactElement {
     <ReadableGroup label={spokenLabel} onPress={onPress} style={style}>
       <View style={LAYOUT.inline}>
         <AppText variant="caption">{label}</AppText>
-        {onPress && <Icon glyph={ChevronRightIcon} color="ascent" size={14} />}
+        {onPress && <Icon icon={ChevronRightIcon} color="ascent" size={14} />}
       </View>
       <FigureText figure={figure} />
     </ReadableGroup>

@@ -57,7 +57,7 @@ function HeightChangeTile({
             {label}
           </AppText>
           {onPress && (
-            <Icon glyph={ChevronRightIcon} color={direction} size={16} />
+            <Icon icon={ChevronRightIcon} color={direction} size={16} />
           )}
         </View>
         <FigureText figure={figure} variant="figureMedium" />

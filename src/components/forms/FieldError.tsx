@@ -1,6 +1,6 @@
 import { useContext, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RevealContext } from '../../hooks/forms/useScrollReveal';
+import { ScrollIntoViewContext } from '../../hooks/forms/useScrollIntoView';
 import { SPACING } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 
@@ -11,13 +11,13 @@ export function FieldError({
   message?: string;
 }): ReactElement | null {
   const viewRef = useRef<View>(null);
-  const revealView = useContext(RevealContext);
+  const scrollIntoView = useContext(ScrollIntoViewContext);
 
   useEffect(() => {
     if (message !== undefined) {
-      revealView(viewRef.current);
+      scrollIntoView(viewRef.current);
     }
-  }, [message, revealView]);
+  }, [message, scrollIntoView]);
 
   if (message === undefined) {
     return null;

@@ -31,9 +31,9 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactElement {
   const { colors } = useTheme();
-  const restingColor = isActive ? colors.ascent : colors.inputBorder;
+  const inactiveColor = isActive ? colors.ascent : colors.inputBorder;
   const borderStyle = {
-    borderColor: isInvalid ? colors.danger : restingColor,
+    borderColor: isInvalid ? colors.danger : inactiveColor,
     borderWidth: isActive || isInvalid ? 2 : BORDER_WIDTH,
   };
   return (

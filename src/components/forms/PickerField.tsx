@@ -9,13 +9,13 @@ import { FieldFrame } from './FieldFrame';
 import { Icon } from '../common/Icon';
 import { ChevronDownIcon, type LucideIcon } from '../common/icons';
 import { PressTarget } from '../common/PressTarget';
-import { RevealOnMount } from './RevealOnMount';
+import { ScrollIntoViewOnLayout } from './ScrollIntoViewOnLayout';
 
 export interface PickerOption<Value> {
   /** `null` marks the option that stands for no choice yet. */
   value: Value;
   label: string;
-  glyph?: LucideIcon;
+  icon?: LucideIcon;
 }
 
 interface PickerFieldProps<Value> {
@@ -65,14 +65,14 @@ export function PickerField<Value extends string | number | null>({
 
   const display = (
     <View aria-hidden style={styles.display}>
-      {selected.glyph && <Icon glyph={selected.glyph} color="ascent" />}
+      {selected.icon && <Icon icon={selected.icon} color="ascent" />}
       <AppText
         color={value === null ? 'onSurfaceMuted' : 'onSurface'}
         style={LAYOUT.fill}
       >
         {selected.label}
       </AppText>
-      <Icon glyph={ChevronDownIcon} />
+      <Icon icon={ChevronDownIcon} />
     </View>
   );
 
@@ -95,11 +95,11 @@ export function PickerField<Value extends string | number | null>({
           </PressTarget>
         </FieldFrame>
         {isWheelOpen && (
-          <RevealOnMount>
+          <ScrollIntoViewOnLayout>
             <Picker {...pickerProps} itemStyle={{ color: colors.onSurface }}>
               {items}
             </Picker>
-          </RevealOnMount>
+          </ScrollIntoViewOnLayout>
         )}
       </View>
     );

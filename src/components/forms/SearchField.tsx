@@ -28,7 +28,7 @@ export function SearchField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Surface style={[styles.pill, isFocused && { borderColor: colors.ascent }]}>
-      <Icon glyph={SearchIcon} />
+      <Icon icon={SearchIcon} />
       <AppTextInput
         label={label}
         placeholder={placeholder}
@@ -45,7 +45,7 @@ export function SearchField({
       {query !== '' && (
         <IconButton
           label="Clear search"
-          glyph={CloseIcon}
+          icon={CloseIcon}
           color="onSurfaceMuted"
           onPress={() => onChange('')}
         />

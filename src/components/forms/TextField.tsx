@@ -6,7 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, type View } from 'react-native';
-import { RevealContext } from '../../hooks/forms/useScrollReveal';
+import { ScrollIntoViewContext } from '../../hooks/forms/useScrollIntoView';
 import { SPACING } from '../../styles/metrics';
 import { TEXT_STYLES } from '../../styles/typography';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
@@ -31,12 +31,12 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const frameRef = useRef<View>(null);
-  const revealView = useContext(RevealContext);
+  const scrollIntoView = useContext(ScrollIntoViewContext);
   const [isFocused, setIsFocused] = useState(false);
 
   function handleFocus(): void {
     setIsFocused(true);
-    revealView(frameRef.current);
+    scrollIntoView(frameRef.current);
   }
 
   return (

@@ -20,7 +20,7 @@ export function NewRouteButton({ onPress }: { onPress(): void }): ReactElement {
         { backgroundColor: colors.brand },
       ]}
     >
-      <Icon glyph={PlusIcon} color="onBrand" size={28} />
+      <Icon icon={PlusIcon} color="onBrand" size={28} />
     </PressTarget>
   );
 }

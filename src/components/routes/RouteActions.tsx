@@ -25,14 +25,14 @@ export function RouteActions({
       <Button
         label="Add waypoint"
         variant={hasProfile ? 'secondary' : 'primary'}
-        glyph={isNarrow ? undefined : PlusIcon}
+        icon={isNarrow ? undefined : PlusIcon}
         onPress={onAddWaypoint}
         style={isNarrow ? LAYOUT.grow : styles.half}
       />
       <Button
         label="Log walk"
         variant={hasProfile ? 'primary' : 'secondary'}
-        glyph={isNarrow ? undefined : FootprintsIcon}
+        icon={isNarrow ? undefined : FootprintsIcon}
         onPress={onLogWalk}
         style={isNarrow ? LAYOUT.grow : styles.half}
       />

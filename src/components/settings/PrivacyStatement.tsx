@@ -10,7 +10,7 @@ import { Surface } from '../common/Surface';
 export function PrivacyStatement(): ReactElement {
   return (
     <Surface tint="ascentTint" style={styles.card}>
-      <Icon glyph={ShieldCheckIcon} color="ascent" size={22} />
+      <Icon icon={ShieldCheckIcon} color="ascent" size={22} />
       <View style={[LAYOUT.fill, styles.text]}>
         <AppText role="heading" variant="bodyStrong">
           Your walks stay yours

@@ -49,7 +49,7 @@ export function RestoreSummary({
       <View>
         <GroupedRow isFirst isLast={false}>
           <RowContent
-            glyph={FileBracesIcon}
+            icon={FileBracesIcon}
             title={fileName}
             subtitle={`Holds ${describeCounts(rowCounts.routes, rowCounts.waypoints, rowCounts.walks)}`}
           />
@@ -57,7 +57,7 @@ export function RestoreSummary({
         <GroupedRow isFirst={false} isLast>
           {hasAdditions ? (
             <RowContent
-              glyph={PlusIcon}
+              icon={PlusIcon}
               color="ascent"
               title="Will be added"
               subtitle={
@@ -66,7 +66,7 @@ export function RestoreSummary({
             />
           ) : (
             <RowContent
-              glyph={CheckIcon}
+              icon={CheckIcon}
               color="ascent"
               title="Nothing to add"
               subtitle="Every route and walk in this file is already on this phone"

@@ -16,9 +16,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import {
-  RevealContext,
-  useScrollReveal,
-} from '../../hooks/forms/useScrollReveal';
+  ScrollIntoViewContext,
+  useScrollIntoView,
+} from '../../hooks/forms/useScrollIntoView';
 import { LAYOUT } from '../../styles/layout';
 import { RADII, SCREEN_MARGIN, SPACING } from '../../styles/metrics';
 import { SPRING } from '../../styles/motion';
@@ -50,7 +50,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { windowHeight, isShort, isStacked } = useScreenLayout();
   const isSecondaryPinned = !isShort && !isStacked;
-  const { scrollViewProps, contentRef, revealView } = useScrollReveal();
+  const { scrollViewProps, contentRef, scrollIntoView } = useScrollIntoView();
   const offsetY = useSharedValue(windowHeight / 2);
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offsetY.get() }],
@@ -109,7 +109,9 @@ export function Sheet({
               collapsable={false}
               style={[styles.section, LAYOUT.stack]}
             >
-              <RevealContext value={revealView}>{children}</RevealContext>
+              <ScrollIntoViewContext value={scrollIntoView}>
+                {children}
+              </ScrollIntoViewContext>
               {!isSecondaryPinned && secondaryAction}
             </View>
           </ScrollView>

@@ -62,7 +62,7 @@ export function SheetHeader({
           </AppText>
           <IconButton
             label="Close"
-            glyph={CloseIcon}
+            icon={CloseIcon}
             hasBadge
             onPress={onClose}
           />

@@ -49,7 +49,7 @@ export function HoursCard({
           </Svg>
         </View>
         <View style={LAYOUT.inline}>
-          <Icon glyph={ClockIcon} color="onHoursCard" size={16} />
+          <Icon icon={ClockIcon} color="onHoursCard" size={16} />
           <AppText
             variant="secondaryStrong"
             color="onHoursCard"
@@ -57,7 +57,7 @@ export function HoursCard({
           >
             Total hours
           </AppText>
-          {onPress && <Icon glyph={ChevronRightIcon} color="onHoursCard" />}
+          {onPress && <Icon icon={ChevronRightIcon} color="onHoursCard" />}
         </View>
         <FigureText figure={hours} variant="figureLarge" color="brand" />
         <AppText

@@ -8,7 +8,7 @@ import {
 } from '../../domain/format/dates';
 import {
   getMonthPage,
-  readMetric,
+  getMetricValue,
   type MonthlyMetric,
 } from '../../domain/walks/monthPage';
 import type { Totals } from '../../domain/walks/totals';
@@ -49,7 +49,7 @@ export function MonthlyTotals({
     pageIndex,
   );
   const bars = months.map(({ month, sums }) => {
-    const { value, figure } = readMetric(sums, metric, formatter);
+    const { value, figure } = getMetricValue(sums, metric, formatter);
     const walks = formatter.formatCount(sums.walkCount, 'walk');
     return {
       month,
@@ -99,7 +99,7 @@ export function MonthlyTotals({
       <View style={styles.pager}>
         <IconButton
           label="Earlier months"
-          glyph={ChevronLeftIcon}
+          icon={ChevronLeftIcon}
           isDisabled={!hasEarlierPage}
           onPress={() => setPageIndex(pageIndex + 1)}
         />
@@ -108,7 +108,7 @@ export function MonthlyTotals({
         </AppText>
         <IconButton
           label="Later months"
-          glyph={ChevronRightIcon}
+          icon={ChevronRightIcon}
           isDisabled={!hasLaterPage}
           onPress={() => setPageIndex(pageIndex - 1)}
         />

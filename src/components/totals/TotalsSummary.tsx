@@ -16,7 +16,7 @@ import { Surface } from '../common/Surface';
 import { HoursCard } from './HoursCard';
 
 interface FigureCardProps {
-  glyph: LucideIcon;
+  icon: LucideIcon;
   title: string;
   details?: readonly string[];
   figure: Figure;
@@ -24,7 +24,7 @@ interface FigureCardProps {
 }
 
 function FigureCard({
-  glyph,
+  icon,
   title,
   details = [],
   figure,
@@ -37,7 +37,7 @@ function FigureCard({
     >
       <Surface style={styles.card}>
         <RowContent
-          glyph={glyph}
+          icon={icon}
           title={title}
           subtitle={details.join('\n') || undefined}
         >
@@ -79,7 +79,7 @@ export function TotalsSummary({
     <View style={LAYOUT.stack}>
       <HoursCard sums={totals} onPress={onOpenHours} />
       <FigureCard
-        glyph={FootprintsIcon}
+        icon={FootprintsIcon}
         title="Total distance"
         figure={formatLength(totals.distanceM)}
       />
@@ -88,7 +88,7 @@ export function TotalsSummary({
         descent={{ label: 'Total descent', heightChangeM: totals.descentM }}
       />
       <FigureCard
-        glyph={TrophyIcon}
+        icon={TrophyIcon}
         title="Biggest single ascent"
         {...biggestAscent}
       />

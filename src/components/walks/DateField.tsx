@@ -18,7 +18,7 @@ import {
   ChevronRightIcon,
 } from '../common/icons';
 import { PressTarget } from '../common/PressTarget';
-import { RevealOnMount } from '../forms/RevealOnMount';
+import { ScrollIntoViewOnLayout } from '../forms/ScrollIntoViewOnLayout';
 
 interface DateFieldProps {
   date: LocalDate;
@@ -48,7 +48,7 @@ export function DateField({
       <FieldFrame label="Date" isActive={isPickerOpen} error={error}>
         <IconButton
           label="Previous day"
-          glyph={ChevronLeftIcon}
+          icon={ChevronLeftIcon}
           onPress={() => onChange(addDays(date, -1))}
         />
         <PressTarget
@@ -57,20 +57,20 @@ export function DateField({
           onPress={isPickerOpen ? onClosePicker : onOpenPicker}
           style={[styles.date, LAYOUT.centered]}
         >
-          <Icon glyph={CalendarIcon} color="onSurface" size={18} />
+          <Icon icon={CalendarIcon} color="onSurface" size={18} />
           <AppText style={[LAYOUT.shrink, LAYOUT.centeredText]}>
             {dateText}
           </AppText>
         </PressTarget>
         <IconButton
           label="Next day"
-          glyph={ChevronRightIcon}
+          icon={ChevronRightIcon}
           isDisabled={date > today}
           onPress={() => onChange(addDays(date, 1))}
         />
       </FieldFrame>
       {isPickerOpen && (
-        <RevealOnMount>
+        <ScrollIntoViewOnLayout>
           <DatePicker
             date={date > today ? today : date}
             maximumDate={today}
@@ -79,7 +79,7 @@ export function DateField({
             onSelect={onChange}
             onDismiss={onClosePicker}
           />
-        </RevealOnMount>
+        </ScrollIntoViewOnLayout>
       )}
     </View>
   );

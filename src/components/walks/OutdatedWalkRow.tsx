@@ -53,7 +53,7 @@ export const OutdatedWalkRow = memo(function OutdatedWalkRowView({
         style={[styles.row, LAYOUT.row]}
       >
         <View style={[styles.checkbox, LAYOUT.centered, checkboxStyle]}>
-          {isSelected && <Icon glyph={CheckIcon} color="surface" size={16} />}
+          {isSelected && <Icon icon={CheckIcon} color="surface" size={16} />}
         </View>
         <View style={[LAYOUT.fill, styles.lines]}>
           <AppText variant="bodyStrong">{`${date} · ${duration.text}`}</AppText>
@@ -67,7 +67,7 @@ export const OutdatedWalkRow = memo(function OutdatedWalkRowView({
               </View>
               <View style={LAYOUT.wrap}>
                 <AppText variant="secondary">{before.text}</AppText>
-                <Icon glyph={ArrowRightIcon} size={14} />
+                <Icon icon={ArrowRightIcon} size={14} />
                 <AppText variant="secondaryStrong" color={direction}>
                   {after.text}
                 </AppText>

@@ -48,7 +48,7 @@ export const WalkRow = memo(function WalkRowView({
         onPress={() => onPress(walk)}
       >
         <RowContent
-          glyph={weather.glyph}
+          icon={weather.icon}
           title={date}
           subtitle={details.join(' · ')}
           maxSubtitleLines={2}
@@ -64,7 +64,7 @@ export const WalkRow = memo(function WalkRowView({
                   { backgroundColor: colors.ascentTint },
                 ]}
               >
-                <Icon glyph={TrophyIcon} color="ascent" size={14} />
+                <Icon icon={TrophyIcon} color="ascent" size={14} />
                 <AppText variant="captionStrong" color="ascent">
                   Fastest
                 </AppText>

@@ -11,12 +11,12 @@ import {
 
 export const WEATHER_DISPLAY: Record<
   Weather,
-  { label: string; glyph: LucideIcon }
+  { label: string; icon: LucideIcon }
 > = {
-  sunny: { label: 'Sunny', glyph: SunIcon },
-  cloudy: { label: 'Cloudy', glyph: CloudIcon },
-  rain: { label: 'Rain', glyph: CloudRainIcon },
-  wind: { label: 'Wind', glyph: WindIcon },
-  snow: { label: 'Snow', glyph: SnowflakeIcon },
-  fog: { label: 'Fog', glyph: CloudFogIcon },
+  sunny: { label: 'Sunny', icon: SunIcon },
+  cloudy: { label: 'Cloudy', icon: CloudIcon },
+  rain: { label: 'Rain', icon: CloudRainIcon },
+  wind: { label: 'Wind', icon: WindIcon },
+  snow: { label: 'Snow', icon: SnowflakeIcon },
+  fog: { label: 'Fog', icon: CloudFogIcon },
 };

@@ -121,7 +121,7 @@ export function WaypointInputs({
             leading={
               <IconButton
                 label="Plus or minus"
-                glyph={DiffIcon}
+                icon={DiffIcon}
                 hasBadge
                 onPress={handleToggleSign}
               />

@@ -112,7 +112,7 @@ export const WaypointRowView = memo(function WaypointRowContent({
             deleteLayerStyle,
           ]}
         >
-          <Icon glyph={TrashIcon} color="onDanger" />
+          <Icon icon={TrashIcon} color="onDanger" />
           <AppText variant="secondaryStrong" color="onDanger">
             Delete
           </AppText>
@@ -142,7 +142,7 @@ export const WaypointRowView = memo(function WaypointRowContent({
                 collapsable={false}
                 style={[styles.handle, LAYOUT.centered]}
               >
-                <Icon glyph={GripVerticalIcon} />
+                <Icon icon={GripVerticalIcon} />
               </View>
             </GestureDetector>
           </Animated.View>

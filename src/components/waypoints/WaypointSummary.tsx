@@ -56,9 +56,7 @@ export function WaypointSummary({
             ],
           ]}
         >
-          {isHighPoint && (
-            <Icon glyph={MountainIcon} color="ascent" size={16} />
-          )}
+          {isHighPoint && <Icon icon={MountainIcon} color="ascent" size={16} />}
           <AppText variant="bodyStrong">
             {formatHeight(waypoint.heightM).text}
           </AppText>

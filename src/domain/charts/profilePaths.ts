@@ -2,7 +2,7 @@ import type { ProfilePoint } from '../entities';
 import type { Range } from '../limits';
 import type { ProfileStats } from '../routes/profile';
 
-/** A 2 m rise must not fill the chart like a mountain. */
+/** Keeps a small height range from being scaled to the full plot height. */
 const MIN_HEIGHT_SPAN_M = 50;
 
 /** Points in one column are reduced to its highest and lowest. */

@@ -49,7 +49,7 @@ function findInvalidProfile(dataSet: DataSet): string | undefined {
   return undefined;
 }
 
-/** The first violated rule between rows, as text for the walker; `undefined` when all hold. */
+/** The first violated rule between rows, as text for the user; `undefined` when all hold. */
 export function findIntegrityError(dataSet: DataSet): string | undefined {
   return (
     findDuplicateId(dataSet, 'routes') ??

@@ -39,7 +39,7 @@ export function createFigure(
   return { value, unit, text, spoken: spoken ?? text };
 }
 
-/** Turns stored values into text in the walker's units and number format. `null` gives "—". */
+/** Turns stored values into text in the user's units and number format. `null` gives "—". */
 export interface Formatter extends DisplayUnits {
   separators: NumberSeparators;
   formatLength(distanceM: number | null, decimalCount?: number): Figure;

@@ -41,7 +41,7 @@ export function describeProfile(
   ].join(', ');
 }
 
-export interface WaypointReading {
+export interface WaypointDescription {
   /** "790 m · 8.30 km". */
   position: string;
   name: string;
@@ -51,11 +51,11 @@ export interface WaypointReading {
   spoken: string;
 }
 
-export function readWaypoint(
+export function describeWaypoint(
   waypoints: readonly Waypoint[],
   index: number,
   formatter: Formatter,
-): WaypointReading {
+): WaypointDescription {
   const { formatHeight } = formatter;
   const { heightM, label } = waypoints[index];
   const { ascentM, descentM } = computeStatsSoFar(waypoints, index);

@@ -27,7 +27,7 @@ import {
   type LengthUnit,
 } from '../format/units';
 
-/** `null` marks a numeric field that the walker has not typed in. */
+/** `null` marks a numeric field that the user has not typed in. */
 export interface WaypointDraft {
   distance: string | null;
   height: string | null;

@@ -39,17 +39,17 @@ export function getMonthPage(
   };
 }
 
-export interface MetricReading {
+export interface MetricValue {
   /** In the display unit, unrounded. */
   value: number;
   figure: Figure;
 }
 
-export function readMetric(
+export function getMetricValue(
   sums: WalkSums,
   metric: MonthlyMetric,
   formatter: Formatter,
-): MetricReading {
+): MetricValue {
   if (metric === 'hours') {
     return {
       value: sums.durationS / SECONDS_PER_HOUR,

@@ -3,7 +3,7 @@ import type { FieldErrors, Result } from '../../domain/Result';
 import { announceMessage } from '../announcements';
 
 export interface ErrorVisibility {
-  /** From a refused save until the next accepted one. */
+  /** From a rejected save until the next accepted one. */
   areErrorsVisible: boolean;
   /** Returns the value of `result`, or shows and announces its errors. */
   acceptResult<Value>(

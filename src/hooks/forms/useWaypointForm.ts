@@ -20,7 +20,7 @@ export interface WaypointFormState
   distanceUnit: LengthUnit;
   heightUnit: LengthUnit;
   otherWaypoints: readonly Waypoint[];
-  /** The errors that the walker should see now. */
+  /** The errors that the user should see now. */
   visibleErrors: FieldErrors<keyof WaypointDraft>;
   /** `undefined` in imperial, which has one distance unit. */
   toggleDistanceUnit?: () => void;

@@ -16,7 +16,7 @@ function parseText(text: string) {
   return parseExport(text, DEFAULT_SETTINGS);
 }
 
-test('a version 1 export opens whole', () => {
+test('a version 1 export loads every row', () => {
   const { routes, waypoints, walks } = JSON.parse(VERSION_1_EXPORT);
 
   expect(parseText(VERSION_1_EXPORT).value).toEqual({

@@ -3,13 +3,13 @@ import {
   computeProfileStats,
   insertByDistance,
 } from '../../../src/domain/routes/profile';
-import { deriveWaypoints } from '../../../src/domain/routes/routeTools';
+import { deriveWaypoints } from '../../../src/domain/routes/routeTransforms';
 import { findSlopes } from '../../../src/domain/routes/slopes';
 import { createProfileArbitrary } from '../arbitraries';
 
 const profileArbitrary = createProfileArbitrary();
 
-/** Route tools need a waypoint at 0. */
+/** Route transforms need a waypoint at 0. */
 const completeProfileArbitrary = profileArbitrary.map(points =>
   points.map(({ distanceM, heightM }, index) => ({
     distanceM: index === 0 ? 0 : distanceM,

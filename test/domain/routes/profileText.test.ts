@@ -2,7 +2,7 @@ import { computeProfileStats } from '../../../src/domain/routes/profile';
 import {
   describeProfile,
   formatPointDistance,
-  readWaypoint,
+  describeWaypoint,
 } from '../../../src/domain/routes/profileText';
 import { buildWaypoint, buildWaypoints } from '../../support/factories';
 import { imperialFormatter, metricFormatter, toPlainText } from '../formatters';
@@ -39,12 +39,12 @@ test('a route without a profile says so', () => {
 describe('a readout', () => {
   test("has the waypoint's height and distance", () => {
     expect(
-      toPlainText(readWaypoint(WAYPOINTS, 3, metricFormatter).position),
+      toPlainText(describeWaypoint(WAYPOINTS, 3, metricFormatter).position),
     ).toBe('500 m · 6.00 km');
   });
 
   test('has the ascent and descent so far', () => {
-    expect(readWaypoint(WAYPOINTS, 3, metricFormatter)).toMatchObject({
+    expect(describeWaypoint(WAYPOINTS, 3, metricFormatter)).toMatchObject({
       ascentM: 580,
       descentM: 200,
     });
@@ -55,7 +55,7 @@ describe('a readout', () => {
     [null, 'Waypoint 1'],
   ])('names a waypoint with label %j "%s"', (label, expected) => {
     expect(
-      readWaypoint([buildWaypoint({ label })], 0, metricFormatter).name,
+      describeWaypoint([buildWaypoint({ label })], 0, metricFormatter).name,
     ).toBe(expected);
   });
 });

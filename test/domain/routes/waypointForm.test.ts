@@ -75,16 +75,20 @@ describe('duplicate distances', () => {
     [2000.7, '1.243', IMPERIAL],
     [2000, '2000.4', METRES_ONLY],
     [2000, '1999.5', METRES_ONLY],
-  ])('with a waypoint at %d m, %j is refused', (distanceM, distance, units) => {
-    const otherWaypoints = buildWaypoints({
-      heightsM: [0, 0, 0],
-      distancesM: [0, distanceM, 9000],
-    });
+  ])(
+    'with a waypoint at %d m, %j is rejected',
+    (distanceM, distance, units) => {
+      const otherWaypoints = buildWaypoints({
+        heightsM: [0, 0, 0],
+        distancesM: [0, distanceM, 9000],
+      });
 
-    expect(
-      evaluateDraft({ distance }, { ...units, otherWaypoints }).distance.result,
-    ).toEqual({ error: DUPLICATE_MESSAGE });
-  });
+      expect(
+        evaluateDraft({ distance }, { ...units, otherWaypoints }).distance
+          .result,
+      ).toEqual({ error: DUPLICATE_MESSAGE });
+    },
+  );
 
   test.each([
     ['1.24', 1995.58656, IMPERIAL],

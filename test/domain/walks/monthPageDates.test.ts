@@ -1,5 +1,8 @@
 import { getMonth, toLocalDate } from '../../../src/domain/format/dates';
-import { getMonthPage, readMetric } from '../../../src/domain/walks/monthPage';
+import {
+  getMonthPage,
+  getMetricValue,
+} from '../../../src/domain/walks/monthPage';
 import { imperialFormatter, metricFormatter, toPlainText } from '../formatters';
 
 const SUMS = {
@@ -85,7 +88,7 @@ test.each([
 ] as const)(
   'the %s bar has value %d and reads %s',
   (metric, expectedValue, expectedText) => {
-    const { value, figure } = readMetric(SUMS, metric, metricFormatter);
+    const { value, figure } = getMetricValue(SUMS, metric, metricFormatter);
 
     expect([value, toPlainText(figure)]).toEqual([expectedValue, expectedText]);
   },
@@ -93,6 +96,7 @@ test.each([
 
 test("a bar's value is in the display unit", () => {
   expect(
-    readMetric({ ...SUMS, ascentM: 304.8 }, 'ascent', imperialFormatter).value,
+    getMetricValue({ ...SUMS, ascentM: 304.8 }, 'ascent', imperialFormatter)
+      .value,
   ).toBe(1000);
 });

@@ -47,7 +47,7 @@ test.each([
 test.each([
   [0, 0],
   [72, 1],
-])('%d h %d min is refused', (hours, minutes) => {
+])('%d h %d min is rejected', (hours, minutes) => {
   expect(parseDraft({ hours, minutes }).error).toEqual({
     duration: 'Choose a time from 0:01 to 72:00',
   });
@@ -56,13 +56,13 @@ test.each([
 test.each([
   ['weatherNote', 81, 'Use 80 characters or fewer (this has 81)'],
   ['note', 501, 'Use 500 characters or fewer (this has 501)'],
-])('a %s of %d characters is refused', (field, length, message) => {
+])('a %s of %d characters is rejected', (field, length, message) => {
   expect(parseDraft({ [field]: 'a'.repeat(length) }).error).toEqual({
     [field]: message,
   });
 });
 
-test('tomorrow is refused', () => {
+test('tomorrow is rejected', () => {
   expect(parseDraft({ date: '2026-04-16' }).error).toEqual({
     date: "Date can't be in the future",
   });
@@ -77,7 +77,7 @@ describe('editing', () => {
     );
   });
 
-  test('a date changed to after today is refused', () => {
+  test('a date changed to after today is rejected', () => {
     const walk = buildWalk({ date: '2026-04-16' });
 
     expect(

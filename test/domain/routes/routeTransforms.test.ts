@@ -2,9 +2,9 @@ import { computeProfileStats } from '../../../src/domain/routes/profile';
 import {
   deriveRouteName,
   deriveWaypoints,
-  findToolRefusal,
-  type RouteTool,
-} from '../../../src/domain/routes/routeTools';
+  findTransformError,
+  type RouteTransform,
+} from '../../../src/domain/routes/routeTransforms';
 import { imperialFormatter, metricFormatter, toPlainText } from '../formatters';
 
 const START = { distanceM: 0, heightM: 100, label: 'Gate' };
@@ -38,23 +38,23 @@ describe('deriveWaypoints', () => {
     ['thereAndBack', 10_000, 450, 450],
   ] as const)(
     '%s gives length %d, ascent %d and descent %d',
-    (tool, lengthM, ascentM, descentM) => {
+    (transform, lengthM, ascentM, descentM) => {
       expect(
-        computeProfileStats(deriveWaypoints(WAYPOINTS, tool)),
+        computeProfileStats(deriveWaypoints(WAYPOINTS, transform)),
       ).toMatchObject({ lengthM, ascentM, descentM });
     },
   );
 });
 
-describe('findToolRefusal', () => {
-  function findRefusal(
+describe('findTransformError', () => {
+  function findError(
     distancesM: number[],
-    tool: RouteTool,
+    transform: RouteTransform,
     formatter = metricFormatter,
   ) {
     const waypoints = distancesM.map(distanceM => ({ ...START, distanceM }));
-    const refusal = findToolRefusal(waypoints, tool, formatter);
-    return refusal && toPlainText(refusal);
+    const validationError = findTransformError(waypoints, transform, formatter);
+    return validationError && toPlainText(validationError);
   }
 
   function listDistances(length: number) {
@@ -66,24 +66,26 @@ describe('findToolRefusal', () => {
     ['duplicate', [2000, 5000]],
     ['reverse', [0, 500_000]],
     ['thereAndBack', [0, 250_000]],
-  ] as [RouteTool, number[]][])(
+  ] as [RouteTransform, number[]][])(
     '%s accepts distances %j',
-    (tool, distancesM) => {
-      expect(findRefusal(distancesM, tool)).toBeUndefined();
+    (transform, distancesM) => {
+      expect(findError(distancesM, transform)).toBeUndefined();
     },
   );
 
   test.each(['reverse', 'thereAndBack'] as const)(
     '%s needs a profile',
-    tool => {
-      expect(findRefusal([0], tool)).toBe('Add at least two waypoints first');
+    transform => {
+      expect(findError([0], transform)).toBe(
+        'Add at least two waypoints first',
+      );
     },
   );
 
   test.each(['reverse', 'thereAndBack'] as const)(
     '%s needs a waypoint at 0',
-    tool => {
-      expect(findRefusal([2000, 5000], tool)).toBe(
+    transform => {
+      expect(findError([2000, 5000], transform)).toBe(
         'Add a waypoint at 0 first, or the way back would come out too short',
       );
     },
@@ -98,18 +100,16 @@ describe('findToolRefusal', () => {
   ])(
     'there and back beyond the distance limit says "%s"',
     (expected, formatter) => {
-      expect(findRefusal([0, 300_000], 'thereAndBack', formatter)).toBe(
-        expected,
-      );
+      expect(findError([0, 300_000], 'thereAndBack', formatter)).toBe(expected);
     },
   );
 
   test('there and back accepts 5,000 waypoints', () => {
-    expect(findRefusal(listDistances(5000), 'thereAndBack')).toBeUndefined();
+    expect(findError(listDistances(5000), 'thereAndBack')).toBeUndefined();
   });
 
-  test('there and back refuses 5,001 waypoints', () => {
-    expect(findRefusal(listDistances(5001), 'thereAndBack')).toBe(
+  test('there and back rejects 5,001 waypoints', () => {
+    expect(findError(listDistances(5001), 'thereAndBack')).toBe(
       'It would have 10,001 waypoints, and a route can have up to 10,000 waypoints',
     );
   });
@@ -120,11 +120,11 @@ describe('deriveRouteName', () => {
     ['duplicate', 'Ridge loop (copy)'],
     ['reverse', 'Ridge loop (reversed)'],
     ['thereAndBack', 'Ridge loop (there and back)'],
-  ] as const)('%s gives "%s"', (tool, expected) => {
-    expect(deriveRouteName('Ridge loop', tool)).toBe(expected);
+  ] as const)('%s gives "%s"', (transform, expected) => {
+    expect(deriveRouteName('Ridge loop', transform)).toBe(expected);
   });
 
-  test('a name that fits exactly stays whole', () => {
+  test('a name that fits exactly is not truncated', () => {
     expect(deriveRouteName('a'.repeat(53), 'duplicate')).toBe(
       `${'a'.repeat(53)} (copy)`,
     );

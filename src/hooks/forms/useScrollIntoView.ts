@@ -2,26 +2,28 @@ import { createContext, useCallback, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { SPACING } from '../../styles/metrics';
 
-type RevealView = (view: View | null) => void;
+type ScrollIntoView = (view: View | null) => void;
 
 /** Lets a field scroll itself into view in the enclosing sheet. */
-export const RevealContext = createContext<RevealView>(() => undefined);
+export const ScrollIntoViewContext = createContext<ScrollIntoView>(
+  () => undefined,
+);
 
-export interface ScrollReveal {
+export interface ScrollIntoViewState {
   scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
   /** For the scroll view's only child. */
   contentRef: RefObject<View | null>;
-  revealView: RevealView;
+  scrollIntoView: ScrollIntoView;
 }
 
-/** Keeps the last revealed view visible when the keyboard shrinks the scroll view, which iOS does not do. */
-export function useScrollReveal(): ScrollReveal {
+/** Keeps the last requested view visible when the keyboard shrinks the scroll view, which iOS does not do. */
+export function useScrollIntoView(): ScrollIntoViewState {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const targetRef = useRef<View | null>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
 
-  const revealView = useCallback<RevealView>(view => {
+  const scrollIntoView = useCallback<ScrollIntoView>(view => {
     targetRef.current = view;
     if (view === null || contentRef.current === null) {
       return;
@@ -38,7 +40,7 @@ export function useScrollReveal(): ScrollReveal {
 
   return {
     contentRef,
-    revealView,
+    scrollIntoView,
     scrollViewProps: {
       ref: scrollViewRef,
       scrollEventThrottle: 32,
@@ -47,7 +49,7 @@ export function useScrollReveal(): ScrollReveal {
       },
       onLayout: ({ nativeEvent }) => {
         viewportRef.current.height = nativeEvent.layout.height;
-        revealView(targetRef.current);
+        scrollIntoView(targetRef.current);
       },
     },
   };

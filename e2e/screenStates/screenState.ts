@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 /** One screen or state, and how to reach it. The screenshots and the accessibility checks visit each. */
-export interface Scene {
+export interface ScreenState {
   name: string;
   /** Preview options. */
   query: string;
@@ -75,9 +75,9 @@ export async function waitForAnimations(page: Page) {
   });
 }
 
-export async function showScene(
+export async function showState(
   page: Page,
-  { query, prepare }: Scene,
+  { query, prepare }: ScreenState,
   fontScale = 1,
 ) {
   await page.goto(

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { test } from '../support/test';
-import { ROUTE_SCENES } from './routeScenes';
-import { showScene } from './scene';
-import { TAB_SCENES } from './tabScenes';
+import { ROUTE_STATES } from './routeStates';
+import { showState } from './screenState';
+import { TAB_STATES } from './tabStates';
 
 export interface DisplaySize {
   name: string;
@@ -30,22 +30,22 @@ export const DISPLAY_SIZES = {
 
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
 
-/** Declares one test for each scene, which calls `inspect` once the scene is showing. */
-export function testEachScene(
+/** Declares one test for each state, which calls `inspect` once the state is showing. */
+export function testEachState(
   title: string,
   size: DisplaySize,
-  inspect: (page: Page, sceneName: string) => Promise<void>,
+  inspect: (page: Page, stateName: string) => Promise<void>,
 ) {
-  for (const scene of [...ROUTE_SCENES, ...TAB_SCENES]) {
-    test.describe(scene.name, () => {
+  for (const state of [...ROUTE_STATES, ...TAB_STATES]) {
+    test.describe(state.name, () => {
       test.use({
         viewport: size.viewport,
-        locale: scene.locale ?? 'en-GB',
-        allowsConsoleErrors: scene.allowsConsoleErrors ?? false,
+        locale: state.locale ?? 'en-GB',
+        allowsConsoleErrors: state.allowsConsoleErrors ?? false,
       });
       test(title, async ({ page }) => {
-        await showScene(page, scene, size.fontScale);
-        await inspect(page, scene.name);
+        await showState(page, state, size.fontScale);
+        await inspect(page, state.name);
       });
     });
   }

@@ -9,17 +9,20 @@ import {
 } from '../limits';
 import { countCodePoints } from '../format/text';
 
-export type RouteTool = 'duplicate' | 'reverse' | 'thereAndBack';
+export type RouteTransform = 'duplicate' | 'reverse' | 'thereAndBack';
 
-const NAME_SUFFIXES: Record<RouteTool, string> = {
+const NAME_SUFFIXES: Record<RouteTransform, string> = {
   duplicate: ' (copy)',
   reverse: ' (reversed)',
   thereAndBack: ' (there and back)',
 };
 
 /** Shortens `name` where the suffix would take it past the limit. */
-export function deriveRouteName(name: string, tool: RouteTool): string {
-  const suffix = NAME_SUFFIXES[tool];
+export function deriveRouteName(
+  name: string,
+  transform: RouteTransform,
+): string {
+  const suffix = NAME_SUFFIXES[transform];
   const maxLength = ROUTE_NAME_RULE.maxLength - suffix.length;
   if (countCodePoints(name) <= maxLength) {
     return name + suffix;
@@ -30,13 +33,13 @@ export function deriveRouteName(name: string, tool: RouteTool): string {
   return `${shortenedName.trimEnd()}…${suffix}`;
 }
 
-/** The reason, for the walker, why `tool` cannot apply to `waypoints`; `undefined` when it can. */
-export function findToolRefusal(
+/** The reason, for the user, why `transform` cannot apply to `waypoints`; `undefined` when it can. */
+export function findTransformError(
   waypoints: readonly WaypointFields[],
-  tool: RouteTool,
+  transform: RouteTransform,
   formatter: Formatter,
 ): string | undefined {
-  if (tool === 'duplicate') {
+  if (transform === 'duplicate') {
     return undefined;
   }
   if (waypoints.length < 2) {
@@ -45,7 +48,7 @@ export function findToolRefusal(
   if (waypoints[0].distanceM !== 0) {
     return 'Add a waypoint at 0 first, or the way back would come out too short';
   }
-  if (tool === 'reverse') {
+  if (transform === 'reverse') {
     return undefined;
   }
   const lengthM = waypoints[waypoints.length - 1].distanceM * 2;
@@ -78,16 +81,16 @@ function mirrorWaypoints(
     .reverse();
 }
 
-/** Requires that `findToolRefusal` returns `undefined` for the same arguments. */
+/** Requires that `findTransformError` returns `undefined` for the same arguments. */
 export function deriveWaypoints(
   waypoints: readonly WaypointFields[],
-  tool: RouteTool,
+  transform: RouteTransform,
 ): readonly WaypointFields[] {
-  if (tool === 'duplicate') {
+  if (transform === 'duplicate') {
     return waypoints;
   }
   const lengthM = waypoints[waypoints.length - 1].distanceM;
-  return tool === 'reverse'
+  return transform === 'reverse'
     ? mirrorWaypoints(waypoints, lengthM)
     : [...waypoints, ...mirrorWaypoints(waypoints.slice(0, -1), lengthM * 2)];
 }

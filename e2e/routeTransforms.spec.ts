@@ -67,7 +67,7 @@ test('There and back appends the return legs', async ({ page }) => {
   });
 });
 
-test('Reverse is refused, with the reason, without a waypoint at 0', async ({
+test('Reverse is rejected, with the reason, without a waypoint at 0', async ({
   page,
 }) => {
   await getWaypointRow(page, '0.00 km').tap();
@@ -80,7 +80,7 @@ test('Reverse is refused, with the reason, without a waypoint at 0', async ({
   ).toBeDisabled();
 });
 
-test('There and back is refused, with the reason, beyond 500 km', async ({
+test('There and back is rejected, with the reason, beyond 500 km', async ({
   page,
 }) => {
   await addWaypoints(page, [['251', '100']]);

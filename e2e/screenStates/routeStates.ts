@@ -7,15 +7,15 @@ import {
   searchAndOpenRoute,
   pressButtons,
   SAMPLE,
-  type Scene,
-} from './scene';
+  type ScreenState,
+} from './screenState';
 
-function createRouteScene(
+function createRouteState(
   name: string,
   query: string,
   routeName: string,
   ...buttonNames: (string | RegExp)[]
-): Scene {
+): ScreenState {
   return {
     name,
     query,
@@ -23,11 +23,11 @@ function createRouteScene(
   };
 }
 
-/** A scene that starts on the sample's first route. */
-function createDetailScene(
+/** A state that starts on the sample's first route. */
+function createDetailState(
   name: string,
   prepare: (page: Page) => Promise<unknown>,
-): Scene {
+): ScreenState {
   return {
     name,
     query: SAMPLE,
@@ -52,7 +52,7 @@ function swipeWaypoint(page: Page) {
   );
 }
 
-export const ROUTE_SCENES: Scene[] = [
+export const ROUTE_STATES: ScreenState[] = [
   { name: 'routes', query: SAMPLE },
   { name: 'routes-empty', query: '' },
   { name: 'routes-edge-cases', query: EDGE_CASES },
@@ -73,25 +73,25 @@ export const ROUTE_SCENES: Scene[] = [
     prepare: page => pressButtons(page, 'New route', 'Save'),
   },
 
-  createRouteScene('detail', SAMPLE, 'Raven'),
-  createRouteScene('detail-no-profile', SAMPLE, 'Glen'),
-  createRouteScene('detail-no-waypoints', EDGE_CASES, 'Not measured'),
-  createRouteScene('detail-flat', EDGE_CASES, 'Canal'),
-  createRouteScene('detail-below-sea-level', EDGE_CASES, 'Below'),
-  createRouteScene('detail-500-km', EDGE_CASES, 'Longest'),
-  createRouteScene('detail-3000-waypoints', 'data=large', 'The long trail'),
+  createRouteState('detail', SAMPLE, 'Raven'),
+  createRouteState('detail-no-profile', SAMPLE, 'Glen'),
+  createRouteState('detail-no-waypoints', EDGE_CASES, 'Not measured'),
+  createRouteState('detail-flat', EDGE_CASES, 'Canal'),
+  createRouteState('detail-below-sea-level', EDGE_CASES, 'Below'),
+  createRouteState('detail-500-km', EDGE_CASES, 'Longest'),
+  createRouteState('detail-3000-waypoints', 'data=large', 'The long trail'),
   {
-    ...createRouteScene('detail-long-text-german', EDGE_CASES, 'Groß'),
+    ...createRouteState('detail-long-text-german', EDGE_CASES, 'Groß'),
     locale: 'de-DE',
   },
   {
-    ...createRouteScene('detail-imperial', EDGE_CASES, 'Longest'),
+    ...createRouteState('detail-imperial', EDGE_CASES, 'Longest'),
     locale: 'en-US',
   },
-  createDetailScene('detail-readout', page =>
+  createDetailState('detail-readout', page =>
     page.getByRole('slider').tap({ position: { x: 250, y: 120 } }),
   ),
-  createDetailScene('ascent-and-descent', async page => {
+  createDetailState('ascent-and-descent', async page => {
     await pressButtons(page, /^Ascent/);
     await page.getByRole('checkbox').nth(2).click();
   }),
@@ -111,24 +111,24 @@ export const ROUTE_SCENES: Scene[] = [
       await getField(page, 'Go to distance (km)').fill('250');
     },
   },
-  createRouteScene(
+  createRouteState(
     'all-waypoints',
     'data=typical',
     'The long trail',
     /^Show all/,
   ),
 
-  createRouteScene('route-menu', SAMPLE, 'Raven', 'Route menu'),
-  createRouteScene('route-menu-refusal', EDGE_CASES, 'Longest', 'Route menu'),
-  createRouteScene('rename-route', EDGE_CASES, 'Groß', 'Route menu', 'Rename'),
-  createRouteScene(
+  createRouteState('route-menu', SAMPLE, 'Raven', 'Route menu'),
+  createRouteState('route-menu-disabled', EDGE_CASES, 'Longest', 'Route menu'),
+  createRouteState('rename-route', EDGE_CASES, 'Groß', 'Route menu', 'Rename'),
+  createRouteState(
     'edit-notes',
     EDGE_CASES,
     'Groß',
     'Route menu',
     'Edit notes',
   ),
-  createRouteScene(
+  createRouteState(
     'delete-route',
     EDGE_CASES,
     'Groß',
@@ -136,20 +136,20 @@ export const ROUTE_SCENES: Scene[] = [
     'Delete route',
   ),
 
-  createRouteScene(
+  createRouteState(
     'waypoint-first',
     EDGE_CASES,
     'Not measured',
     'Add waypoint',
   ),
-  createDetailScene('waypoint-add', page => typeWaypoint(page, '14.2', '480')),
-  createDetailScene('waypoint-error', async page => {
+  createDetailState('waypoint-add', page => typeWaypoint(page, '14.2', '480')),
+  createDetailState('waypoint-error', async page => {
     await typeWaypoint(page, '4.5', '9874');
     await pressButtons(page, 'Save');
   }),
-  createRouteScene('waypoint-edit', EDGE_CASES, 'Longest', /^499 kilometres/),
+  createRouteState('waypoint-edit', EDGE_CASES, 'Longest', /^499 kilometres/),
   {
-    ...createRouteScene(
+    ...createRouteState(
       'waypoint-edit-imperial',
       EDGE_CASES,
       'Longest',
@@ -157,32 +157,32 @@ export const ROUTE_SCENES: Scene[] = [
     ),
     locale: 'en-US',
   },
-  createDetailScene('waypoint-discard', async page => {
+  createDetailState('waypoint-discard', async page => {
     await typeWaypoint(page, '14', '');
     await pressButtons(page, 'Close');
   }),
-  createDetailScene('waypoint-edit-review-offer', async page => {
+  createDetailState('waypoint-edit-review-offer', async page => {
     await pressButtons(page, /^1.2 kilometres/);
     await getField(page, 'Height').fill('90');
     await pressButtons(page, 'Save');
     await page.getByRole('button', { name: 'Review walks' }).waitFor();
   }),
-  createDetailScene('waypoint-swipe', swipeWaypoint),
-  createDetailScene('waypoint-undo', async page => {
+  createDetailState('waypoint-swipe', swipeWaypoint),
+  createDetailState('waypoint-undo', async page => {
     await swipeWaypoint(page);
     await page.mouse.up();
     await page.getByRole('button', { name: 'Undo' }).waitFor();
   }),
-  createDetailScene('waypoint-drag', page =>
+  createDetailState('waypoint-drag', page =>
     dragFrom(page, page.getByTestId('drag-handle').nth(2), 0, 80),
   ),
-  createDetailScene('waypoint-drag-warning', async page => {
+  createDetailState('waypoint-drag-warning', async page => {
     await dragFrom(page, page.getByTestId('drag-handle').nth(2), 0, 80);
     await page.mouse.up();
   }),
 
-  createRouteScene('walk-log', SAMPLE, 'Raven', 'Log walk'),
-  createRouteScene(
+  createRouteState('walk-log', SAMPLE, 'Raven', 'Log walk'),
+  createRouteState(
     'walk-log-errors',
     SAMPLE,
     'Raven',
@@ -190,17 +190,17 @@ export const ROUTE_SCENES: Scene[] = [
     'Next day',
     'Save',
   ),
-  createRouteScene('walk-log-no-profile', SAMPLE, 'Glen', 'Log walk'),
-  createRouteScene(
+  createRouteState('walk-log-no-profile', SAMPLE, 'Glen', 'Log walk'),
+  createRouteState(
     'walk-edit-write-failure',
     `${SAMPLE}&fail=write`,
     'Raven',
     /^22 Aug/,
     'Save',
   ),
-  createRouteScene('walk-history', SAMPLE, 'Raven', 'See all'),
-  createRouteScene('walk-history-long-text', EDGE_CASES, 'Groß', 'See all'),
-  createRouteScene(
+  createRouteState('walk-history', SAMPLE, 'Raven', 'See all'),
+  createRouteState('walk-history-long-text', EDGE_CASES, 'Groß', 'See all'),
+  createRouteState(
     'walk-history-empty',
     EDGE_CASES,
     'Canal',
@@ -208,12 +208,12 @@ export const ROUTE_SCENES: Scene[] = [
     /^15 Oct/,
     'Delete walk',
   ),
-  createDetailScene('review-walks', async page => {
+  createDetailState('review-walks', async page => {
     await pressButtons(page, 'Review');
     await page.getByRole('checkbox').first().click();
   }),
   {
-    ...createRouteScene(
+    ...createRouteState(
       'unexpected-error',
       `${SAMPLE}&fail=render`,
       'Raven',

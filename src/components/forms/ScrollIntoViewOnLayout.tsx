@@ -1,20 +1,20 @@
 import { useContext, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { RevealContext } from '../../hooks/forms/useScrollReveal';
+import { ScrollIntoViewContext } from '../../hooks/forms/useScrollIntoView';
 
 /** Scrolls a picker that opens beneath its field into view. */
-export function RevealOnMount({
+export function ScrollIntoViewOnLayout({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
   const viewRef = useRef<View>(null);
-  const revealView = useContext(RevealContext);
+  const scrollIntoView = useContext(ScrollIntoViewContext);
   return (
     <View
       ref={viewRef}
       collapsable={false}
-      onLayout={() => revealView(viewRef.current)}
+      onLayout={() => scrollIntoView(viewRef.current)}
     >
       {children}
     </View>

@@ -6,7 +6,12 @@ import { goBack, openTab, type TabName } from '../support/navigation';
 import { addRoute } from '../support/routes';
 import { pickRestoreFile, typeConfirmation } from '../support/settings';
 import { logWalks } from '../support/walks';
-import { EDGE_CASES, pressButtons, SAMPLE, type Scene } from './scene';
+import {
+  EDGE_CASES,
+  pressButtons,
+  SAMPLE,
+  type ScreenState,
+} from './screenState';
 
 const SAMPLE_EXPORT = serializeExport(
   {
@@ -16,12 +21,12 @@ const SAMPLE_EXPORT = serializeExport(
   new Date('2026-10-18T09:30:00Z'),
 );
 
-function createTabScene(
+function createTabState(
   name: string,
   query: string,
   tabName: TabName,
   ...buttonNames: (string | RegExp)[]
-): Scene {
+): ScreenState {
   return {
     name,
     query,
@@ -32,7 +37,11 @@ function createTabScene(
   };
 }
 
-function createRestoreScene(name: string, query: string, text: string): Scene {
+function createRestoreState(
+  name: string,
+  query: string,
+  text: string,
+): ScreenState {
   return {
     name,
     query,
@@ -50,12 +59,12 @@ async function logWalkWithoutProfile(page: Page) {
   await openTab(page, 'Totals');
 }
 
-export const TAB_SCENES: Scene[] = [
-  createTabScene('totals', SAMPLE, 'Totals'),
-  createTabScene('totals-empty', '', 'Totals'),
+export const TAB_STATES: ScreenState[] = [
+  createTabState('totals', SAMPLE, 'Totals'),
+  createTabState('totals-empty', '', 'Totals'),
   { name: 'totals-no-distance', query: '', prepare: logWalkWithoutProfile },
   {
-    ...createTabScene('totals-large-imperial', 'data=large', 'Totals'),
+    ...createTabState('totals-large-imperial', 'data=large', 'Totals'),
     locale: 'en-US',
   },
   {
@@ -68,29 +77,29 @@ export const TAB_SCENES: Scene[] = [
       await pressButtons(page, 'Earlier months');
     },
   },
-  createTabScene('walking-hours', SAMPLE, 'Totals', /^Total hours/),
-  createTabScene(
+  createTabState('walking-hours', SAMPLE, 'Totals', /^Total hours/),
+  createTabState(
     'walking-hours-edge-cases',
     EDGE_CASES,
     'Totals',
     /^Total hours/,
   ),
 
-  createTabScene('settings', SAMPLE, 'Settings'),
-  createTabScene(
+  createTabState('settings', SAMPLE, 'Settings'),
+  createTabState(
     'export-failure',
     `${SAMPLE}&fail=export`,
     'Settings',
     /^Export all/,
   ),
-  createTabScene('delete-all-data', SAMPLE, 'Settings', /^Delete all/),
-  createRestoreScene('restore', '', SAMPLE_EXPORT),
-  createRestoreScene(
+  createTabState('delete-all-data', SAMPLE, 'Settings', /^Delete all/),
+  createRestoreState('restore', '', SAMPLE_EXPORT),
+  createRestoreState(
     'restore-nothing-new',
     SAMPLE,
     SAMPLE_EXPORT.replace('"heightM":874', '"heightM":847'),
   ),
-  createRestoreScene(
+  createRestoreState(
     'restore-error',
     '',
     SAMPLE_EXPORT.replace('"2026-10-11"', '"2026-02-30"'),
