@@ -31,11 +31,72 @@ test.each([
   ]);
 });
 
-test('the app delegate starts the component that index.js registers', () => {
-  const { name } = JSON.parse(readText('app.json'));
+describe('the scene life cycle', () => {
+  const appDelegate = readText('ios/Ridgebook/AppDelegate.swift');
+  const sceneDelegate = readText('ios/Ridgebook/SceneDelegate.swift');
 
-  expect(readText('ios/Ridgebook/AppDelegate.swift')).toContain(
-    `withModuleName: "${name}"`,
+  test('Info.plist declares one scene, with SceneDelegate', () => {
+    expect(
+      findCaptures(
+        infoPlist,
+        /<key>UISceneDelegateClassName<\/key>\s*<string>(.*?)</g,
+      ),
+    ).toEqual(['$(PRODUCT_MODULE_NAME).SceneDelegate']);
+  });
+
+  test('SceneDelegate is compiled', () => {
+    expect(project).toMatch(
+      /isa = PBXSourcesBuildPhase;[^}]*SceneDelegate\.swift in Sources/,
+    );
+  });
+
+  test('the only window is created from the scene', () => {
+    expect(
+      findCaptures(appDelegate + sceneDelegate, /UIWindow\((\w+):/g),
+    ).toEqual(['windowScene']);
+  });
+
+  test('the app delegate receives the window', () => {
+    expect(sceneDelegate).toContain('appDelegate.window = window');
+  });
+
+  test('the scene starts the component that index.js registers', () => {
+    const { name } = JSON.parse(readText('app.json'));
+
+    expect(sceneDelegate).toContain(`withModuleName: "${name}"`);
+  });
+
+  test('the window and the root view have the launch background', () => {
+    expect(
+      findCaptures(
+        appDelegate + sceneDelegate,
+        /(\w+)\.backgroundColor = UIColor\(named: "Page"\)/g,
+      ),
+    ).toEqual(['rootView', 'window']);
+  });
+});
+
+test("post_install raises every pod target's deployment target", () => {
+  expect(readText('ios/Podfile')).toMatch(
+    /react_native_post_install\(.*pods_project\.targets\.each.*'IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/s,
+  );
+});
+
+test('the CLI is 20.2 or later, which finds the simulator of Xcode 27', () => {
+  const { version } = JSON.parse(
+    readText(
+      'node_modules/@react-native-community/cli-platform-apple/package.json',
+    ),
+  );
+
+  expect(
+    version.localeCompare('20.2.0', 'en', { numeric: true }),
+  ).toBeGreaterThanOrEqual(0);
+});
+
+test('settings are included in the backup', () => {
+  expect(infoPlist).toMatch(
+    /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/,
   );
 });
 
