@@ -33,3 +33,14 @@ export const LAYOUT = StyleSheet.create({
   },
   ignoresTouches: { pointerEvents: 'none' },
 });
+
+/**
+ * For a child of `LAYOUT.spread` that fills its line and needs at least `minWidth`. It must not shrink:
+ * Yoga gives the only child that both grows and shrinks a basis of 0, and the row then never wraps.
+ */
+export function createFlexibleStyle(minWidth: number): {
+  flexGrow: number;
+  flexBasis: number;
+} {
+  return { flexGrow: 1, flexBasis: minWidth };
+}

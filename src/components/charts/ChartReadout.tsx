@@ -9,13 +9,13 @@ import {
 } from '../../domain/routes/profileText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { LAYOUT } from '../../styles/layout';
+import { createFlexibleStyle, LAYOUT } from '../../styles/layout';
 import { BORDER_WIDTH, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
-import { HeightChange } from '../figures/HeightChange';
 import { IconButton } from '../common/IconButton';
 import { PencilIcon } from '../common/icons';
+import { HeightChange } from '../figures/HeightChange';
 import { NO_SELECTION } from './ChartMarker';
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -35,11 +35,7 @@ function DescriptionLines({
         <AppText
           variant="secondary"
           numberOfLines={1}
-          style={[
-            LAYOUT.grow,
-            LAYOUT.shrink,
-            { flexBasis: MIN_NAME_WIDTH * fontScale },
-          ]}
+          style={createFlexibleStyle(MIN_NAME_WIDTH * fontScale)}
         >
           {description.name}
         </AppText>

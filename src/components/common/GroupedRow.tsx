@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { BORDER_WIDTH, RADII } from '../../styles/metrics';
 import { Surface } from './Surface';
 
 export interface GroupPosition {
@@ -24,20 +25,23 @@ export function GroupedRow({
   isLast,
   children,
 }: GroupedRowProps): ReactElement {
+  const cornerStyle = [
+    !isFirst && styles.squareTop,
+    !isLast && styles.squareBottom,
+  ];
   return (
-    <Surface
-      style={[!isFirst && styles.joinedAbove, !isLast && styles.joinedBelow]}
-    >
-      {children}
+    <Surface style={[cornerStyle, !isFirst && styles.joinedAbove]}>
+      {/* With unequal corner radii, iOS draws the border beneath the children, where an opaque one would cover it. */}
+      <View testID="row-clip" style={[styles.content, cornerStyle]}>
+        {children}
+      </View>
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
-  joinedAbove: {
-    borderTopWidth: 0,
-    borderTopLeftRadius: 0,
-    borderTopRightRadius: 0,
-  },
-  joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  content: { borderRadius: RADII.card - BORDER_WIDTH, overflow: 'hidden' },
+  joinedAbove: { borderTopWidth: 0 },
+  squareTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  squareBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import type { ColorToken } from '../../styles/colors';
-import { LAYOUT } from '../../styles/layout';
+import { createFlexibleStyle, LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
@@ -34,13 +34,7 @@ export function RowContent({
     <View style={[styles.row, LAYOUT.row]}>
       {!isStacked && <IconBadge icon={icon} color={color} />}
       <View style={[LAYOUT.fill, LAYOUT.spread]}>
-        <View
-          style={[
-            LAYOUT.grow,
-            LAYOUT.shrink,
-            { flexBasis: MIN_TEXT_WIDTH * fontScale },
-          ]}
-        >
+        <View style={createFlexibleStyle(MIN_TEXT_WIDTH * fontScale)}>
           <AppText variant="bodyStrong" color={color}>
             {title}
           </AppText>

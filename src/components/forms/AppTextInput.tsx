@@ -1,15 +1,23 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 import { useTheme } from '../../styles/theme';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '../../styles/typography';
 
 export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   label: string;
+  /** The `id` of the input's `FieldLabel`. */
+  labelId: string;
 }
 
 export function AppTextInput({
   label,
+  labelId,
   style,
   ...inputProps
 }: AppTextInputProps): ReactElement {
@@ -17,6 +25,7 @@ export function AppTextInput({
   return (
     <TextInput
       accessibilityLabel={label}
+      accessibilityLabelledBy={Platform.OS === 'android' ? labelId : undefined}
       autoComplete="off"
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,19 +1,14 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../styles/layout';
-import {
-  BORDER_WIDTH,
-  CONTROL_HEIGHT,
-  RADII,
-  SPACING,
-} from '../../styles/metrics';
+import { BORDER_WIDTH, CONTROL_HEIGHT, RADII } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
-import { AppText } from '../common/AppText';
 import { FieldError } from './FieldError';
 
 interface FieldFrameProps {
   ref?: Ref<View>;
-  label?: string;
+  /** A `FieldLabel`. */
+  label: ReactNode;
   isActive: boolean;
   error?: string;
   /** Marks the field where its error is shown elsewhere. */
@@ -38,12 +33,7 @@ export function FieldFrame({
   };
   return (
     <View ref={ref} collapsable={false}>
-      {label !== undefined && (
-        // The control inside carries the same label.
-        <AppText aria-hidden variant="secondaryStrong" style={styles.label}>
-          {label}
-        </AppText>
-      )}
+      {label}
       <View style={[styles.box, { backgroundColor: colors.page }]}>
         {children}
         {/* An overlay, so that a thicker border does not move the content. */}
@@ -62,7 +52,6 @@ export function FieldFrame({
 }
 
 const styles = StyleSheet.create({
-  label: { marginBottom: SPACING.xs },
   box: {
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',

@@ -5,10 +5,11 @@ import { LAYOUT } from '../../styles/layout';
 import { CONTROL_HEIGHT, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
-import { FieldFrame } from './FieldFrame';
 import { Icon } from '../common/Icon';
 import { ChevronDownIcon, type LucideIcon } from '../common/icons';
 import { PressTarget } from '../common/PressTarget';
+import { FieldFrame } from './FieldFrame';
+import { FieldLabel } from './FieldLabel';
 import { ScrollIntoViewOnLayout } from './ScrollIntoViewOnLayout';
 
 export interface PickerOption<Value> {
@@ -80,7 +81,7 @@ export function PickerField<Value extends string | number | null>({
     return (
       <View>
         <FieldFrame
-          label={label}
+          label={<FieldLabel text={label} />}
           isActive={isWheelOpen}
           error={error}
           isInvalid={isInvalid}
@@ -107,7 +108,7 @@ export function PickerField<Value extends string | number | null>({
 
   return (
     <FieldFrame
-      label={label}
+      label={<FieldLabel text={label} />}
       isActive={isDialogOpen}
       error={error}
       isInvalid={isInvalid}

@@ -1,12 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { useId, useState, type ReactElement } from 'react';
 import { StyleSheet, type KeyboardTypeOptions } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
-import { AppTextInput } from './AppTextInput';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { CloseIcon, SearchIcon } from '../common/icons';
 import { Surface } from '../common/Surface';
+import { AppTextInput } from './AppTextInput';
+import { FieldLabel } from './FieldLabel';
 
 interface SearchFieldProps {
   label: string;
@@ -25,11 +26,14 @@ export function SearchField({
   onChange,
 }: SearchFieldProps): ReactElement {
   const { colors } = useTheme();
+  const labelId = useId();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Surface style={[styles.pill, isFocused && { borderColor: colors.ascent }]}>
       <Icon icon={SearchIcon} />
+      <FieldLabel id={labelId} text={label} isHidden />
       <AppTextInput
+        labelId={labelId}
         label={label}
         placeholder={placeholder}
         keyboardType={keyboardType}

@@ -28,6 +28,8 @@ export function Segment({
   const { colors } = useTheme();
   return (
     <View
+      // Android flattens a view without a background, and loses its radius when it gains one.
+      collapsable={false}
       style={[
         styles.segment,
         LAYOUT.centered,

@@ -1,5 +1,6 @@
 import {
   useContext,
+  useId,
   useRef,
   useState,
   type ReactElement,
@@ -11,10 +12,11 @@ import { SPACING } from '../../styles/metrics';
 import { TEXT_STYLES } from '../../styles/typography';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldFrame } from './FieldFrame';
+import { FieldLabel } from './FieldLabel';
 
 interface TextFieldProps extends Omit<
   AppTextInputProps,
-  'onFocus' | 'onBlur' | 'style'
+  'labelId' | 'onFocus' | 'onBlur' | 'style'
 > {
   /** For a field whose placeholder names it. */
   isLabelHidden?: boolean;
@@ -30,6 +32,7 @@ export function TextField({
   trailing,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const labelId = useId();
   const frameRef = useRef<View>(null);
   const scrollIntoView = useContext(ScrollIntoViewContext);
   const [isFocused, setIsFocused] = useState(false);
@@ -42,13 +45,20 @@ export function TextField({
   return (
     <FieldFrame
       ref={frameRef}
-      label={isLabelHidden ? undefined : inputProps.label}
+      label={
+        <FieldLabel
+          id={labelId}
+          text={inputProps.label}
+          isHidden={isLabelHidden}
+        />
+      }
       isActive={isFocused}
       error={error}
     >
       {leading}
       <AppTextInput
         {...inputProps}
+        labelId={labelId}
         onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
         style={[

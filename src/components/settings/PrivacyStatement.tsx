@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ShieldCheckIcon } from '../common/icons';
 import { Surface } from '../common/Surface';
+
+const BACKUP_STATEMENT =
+  Platform.OS === 'ios'
+    ? "Your iPhone's own backup includes your walks and settings, if you have it turned on."
+    : 'Your walks are not in any cloud backup. If you lose this phone, you lose what you have not exported.';
 
 export function PrivacyStatement(): ReactElement {
   return (
@@ -16,9 +21,7 @@ export function PrivacyStatement(): ReactElement {
           Your walks stay yours
         </AppText>
         <AppText variant="secondary">
-          Ridgebook never uses your location and never uses the network. It
-          collects nothing and shares nothing. Your phone's own backup may
-          include your walks.
+          {`Ridgebook never uses your location and never uses the network. It collects nothing and shares nothing. ${BACKUP_STATEMENT}`}
         </AppText>
       </View>
     </Surface>

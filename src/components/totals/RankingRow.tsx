@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Figure } from '../../domain/format/formatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { LAYOUT } from '../../styles/layout';
+import { createFlexibleStyle, LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { ShareBar } from '../charts/ShareBar';
 import { AppText } from '../common/AppText';
@@ -39,11 +39,7 @@ export function RankingRow({
         <View style={LAYOUT.spread}>
           <AppText
             numberOfLines={2}
-            style={[
-              LAYOUT.grow,
-              LAYOUT.shrink,
-              { flexBasis: MIN_NAME_WIDTH * fontScale },
-            ]}
+            style={createFlexibleStyle(MIN_NAME_WIDTH * fontScale)}
           >
             {name}
           </AppText>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { addDays, formatDateWithWeekday } from '../../domain/format/dates';
 import type { LocalDate } from '../../domain/entities';
+import { addDays, formatDateWithWeekday } from '../../domain/format/dates';
 import { useAnnouncement } from '../../hooks/announcements';
 import { useToday } from '../../hooks/useToday';
 import { useServices } from '../../services/ServicesContext';
@@ -9,7 +9,6 @@ import { LAYOUT } from '../../styles/layout';
 import { CONTROL_HEIGHT, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
-import { FieldFrame } from '../forms/FieldFrame';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import {
@@ -18,6 +17,8 @@ import {
   ChevronRightIcon,
 } from '../common/icons';
 import { PressTarget } from '../common/PressTarget';
+import { FieldFrame } from '../forms/FieldFrame';
+import { FieldLabel } from '../forms/FieldLabel';
 import { ScrollIntoViewOnLayout } from '../forms/ScrollIntoViewOnLayout';
 
 interface DateFieldProps {
@@ -45,7 +46,11 @@ export function DateField({
 
   return (
     <View>
-      <FieldFrame label="Date" isActive={isPickerOpen} error={error}>
+      <FieldFrame
+        label={<FieldLabel text="Date" />}
+        isActive={isPickerOpen}
+        error={error}
+      >
         <IconButton
           label="Previous day"
           icon={ChevronLeftIcon}

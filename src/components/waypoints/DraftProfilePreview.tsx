@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DraftProfile } from '../../domain/routes/draftProfile';
 import type { Waypoint } from '../../domain/entities';
 import type { Formatter } from '../../domain/format/formatter';
+import type { DraftProfile } from '../../domain/routes/draftProfile';
 import { useChartMetrics } from '../../hooks/useChartLayout';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { LAYOUT } from '../../styles/layout';
+import { createFlexibleStyle, LAYOUT } from '../../styles/layout';
 import { RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { ProfileSilhouette } from '../charts/ProfileSilhouette';
 import { AppText } from '../common/AppText';
-import { HeightChange } from '../figures/HeightChange';
 import { Surface } from '../common/Surface';
+import { HeightChange } from '../figures/HeightChange';
 
 function describePrevious(
   waypoint: Waypoint | undefined,
@@ -52,9 +52,7 @@ export function DraftProfilePreview({
       style={[styles.preview, { backgroundColor: colors.page }]}
     >
       <View style={[styles.heading, LAYOUT.spread]}>
-        <View
-          style={[LAYOUT.grow, LAYOUT.shrink, { flexBasis: 84 * fontScale }]}
-        >
+        <View style={createFlexibleStyle(84 * fontScale)}>
           <AppText variant="caption">
             {describePrevious(previousWaypoint, 'text', formatter)}
           </AppText>
