@@ -1,13 +1,13 @@
-import { addDays, toLocalNoon } from '../../src/domain/format/dates';
 import type {
   DataSet,
   LocalDate,
   RouteSnapshot,
   Weather,
 } from '../../src/domain/entities';
-import { computeProfileStats } from '../../src/domain/routes/profile';
+import { addDays, toLocalNoon } from '../../src/domain/format/dates';
 import { toDataSet, type RouteRecord } from '../../src/domain/routeRecord';
-import { takeSnapshot } from '../../src/domain/walks/walkHistory';
+import { computeProfileStats } from '../../src/domain/routes/profile';
+import { takeSnapshot } from '../../src/domain/walks/snapshots';
 
 export interface WalkSeed {
   daysAgo: number;

@@ -1,6 +1,6 @@
 import type { Formatter } from '../domain/format/formatter';
 import { useServices } from '../services/ServicesContext';
-import { getFormatter } from '../store/selectors';
+import { getFormatter } from '../store/memoizedFunctions';
 import { useAppSelector } from './storeHooks';
 
 export function useFormatter(): Formatter {

@@ -21,7 +21,7 @@ import { WalkEditorSheet } from '../screens/WalkEditorSheet';
 import { WalkHistoryScreen } from '../screens/WalkHistoryScreen';
 import { WalkingHoursScreen } from '../screens/WalkingHoursScreen';
 import { WaypointEditorSheet } from '../screens/WaypointEditorSheet';
-import { readClock } from '../store/startupThunks';
+import { readClock } from '../store/clockThunks';
 import { useTheme } from '../styles/theme';
 import type { StackParams } from './routeParams';
 import { TabNavigator } from './TabNavigator';

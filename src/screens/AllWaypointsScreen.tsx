@@ -2,12 +2,12 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../components/common/Button';
-import { FieldError } from '../components/forms/FieldError';
 import { PlusIcon } from '../components/common/icons';
 import { Screen } from '../components/common/Screen';
-import { SearchField } from '../components/forms/SearchField';
 import { StackHeader } from '../components/common/StackHeader';
 import { VirtualList } from '../components/common/VirtualList';
+import { FieldError } from '../components/forms/FieldError';
+import { SearchField } from '../components/forms/SearchField';
 import { RaisedRowProvider, RowCell } from '../components/waypoints/RaisedRow';
 import { WaypointRow } from '../components/waypoints/WaypointRow';
 import type { Waypoint } from '../domain/entities';
@@ -19,7 +19,7 @@ import { useRouteRecord } from '../hooks/useRouteRecord';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { useWaypointActions } from '../hooks/useWaypointActions';
 import type { ScreenProps } from '../navigation/routeParams';
-import { getProfileStats } from '../store/selectors';
+import { getProfileStats } from '../store/memoizedFunctions';
 import { SCREEN_MARGIN, SPACING } from '../styles/metrics';
 
 export function AllWaypointsScreen({

@@ -10,13 +10,13 @@ import { SectionHeader } from '../components/common/SectionHeader';
 import { StackHeader } from '../components/common/StackHeader';
 import { VirtualList } from '../components/common/VirtualList';
 import { OutdatedWalkRow } from '../components/walks/OutdatedWalkRow';
-import { findOutdatedWalks, takeSnapshot } from '../domain/walks/walkHistory';
+import { findOutdatedWalks, takeSnapshot } from '../domain/walks/snapshots';
 import { useAppDispatch } from '../hooks/storeHooks';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';
 import { useFormatter } from '../hooks/useFormatter';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import type { ScreenProps } from '../navigation/routeParams';
-import { getProfileStats } from '../store/selectors';
+import { getProfileStats } from '../store/memoizedFunctions';
 import { retakeSnapshots } from '../store/walkThunks';
 
 function toggleMember(ids: ReadonlySet<string>, id: string): Set<string> {

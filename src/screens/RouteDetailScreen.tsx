@@ -15,11 +15,15 @@ import { RouteNotes } from '../components/routes/RouteNotes';
 import { HistoryStrip } from '../components/walks/HistoryStrip';
 import { RecentWalks } from '../components/walks/RecentWalks';
 import { WaypointSection } from '../components/waypoints/WaypointSection';
-import { findOutdatedWalks } from '../domain/walks/walkHistory';
+import { findOutdatedWalks } from '../domain/walks/snapshots';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import { useWaypointActions } from '../hooks/useWaypointActions';
 import type { ScreenProps } from '../navigation/routeParams';
-import { getProfileStats, getSlopes, getWalkHistory } from '../store/selectors';
+import {
+  getProfileStats,
+  getSlopes,
+  getWalkHistory,
+} from '../store/memoizedFunctions';
 import { LAYOUT } from '../styles/layout';
 
 export function RouteDetailScreen({

@@ -9,26 +9,26 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../components/common/Button';
-import { ChipGroup } from '../components/forms/ChipGroup';
 import { EmptyMessage } from '../components/common/EmptyMessage';
 import { PlusIcon } from '../components/common/icons';
 import { RidgeIllustration } from '../components/common/illustrations';
 import { Screen } from '../components/common/Screen';
-import { SearchField } from '../components/forms/SearchField';
 import { TabTitle } from '../components/common/TabTitle';
 import { VirtualList } from '../components/common/VirtualList';
+import { ChipGroup } from '../components/forms/ChipGroup';
+import { SearchField } from '../components/forms/SearchField';
 import {
   FLOATING_BUTTON_SIZE,
   NewRouteButton,
 } from '../components/routes/NewRouteButton';
 import { RouteProfileCard } from '../components/routes/RouteProfileCard';
-
-import { searchRoutes } from '../domain/routes/routeOrder';
 import type { RouteRecord } from '../domain/routeRecord';
+import { searchRoutes } from '../domain/routes/routeOrder';
 import type { RouteSort } from '../domain/settings';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useSortedRecords } from '../hooks/useSortedRecords';
-import { getProfileStats, selectHasRoutes } from '../store/selectors';
+import { getProfileStats } from '../store/memoizedFunctions';
+import { selectHasRoutes } from '../store/selectors';
 import { saveSettings } from '../store/settingsThunks';
 import { SCREEN_MARGIN, SPACING } from '../styles/metrics';
 

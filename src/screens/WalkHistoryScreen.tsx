@@ -10,12 +10,12 @@ import { StackHeader } from '../components/common/StackHeader';
 import { VirtualList } from '../components/common/VirtualList';
 import { HistoryStrip } from '../components/walks/HistoryStrip';
 import { WalkRow } from '../components/walks/WalkRow';
-import { getYear } from '../domain/format/dates';
 import type { Walk } from '../domain/entities';
+import { getYear } from '../domain/format/dates';
 import { isMarkedFastest } from '../domain/walks/walkHistory';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import type { ScreenProps } from '../navigation/routeParams';
-import { getWalkHistory } from '../store/selectors';
+import { getWalkHistory } from '../store/memoizedFunctions';
 
 type HistoryItem =
   | { type: 'year'; key: string }

@@ -1,19 +1,9 @@
-import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { createFormatter } from '../domain/format/formatter';
-import { computeProfileStats } from '../domain/routes/profile';
-import { createNameCollator, sortRoutes } from '../domain/routes/routeOrder';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { RouteRecord } from '../domain/routeRecord';
-import { findSlopes } from '../domain/routes/slopes';
+import { sortRoutes } from '../domain/routes/routeOrder';
 import { computeTotals } from '../domain/walks/totals';
-import { computeWalkHistory } from '../domain/walks/walkHistory';
+import { getNameCollator } from './memoizedFunctions';
 import type { RootState } from './store';
-
-// Cached by the identity of the arguments, so a write recomputes only the route that it changed.
-export const getProfileStats = weakMapMemoize(computeProfileStats);
-export const getSlopes = weakMapMemoize(findSlopes);
-export const getWalkHistory = weakMapMemoize(computeWalkHistory);
-export const getFormatter = weakMapMemoize(createFormatter);
-const getNameCollator = weakMapMemoize(createNameCollator);
 
 function selectRecords(state: RootState): readonly RouteRecord[] {
   return state.records;

@@ -1,11 +1,10 @@
 import { NewerSchemaError } from '../database/Repository';
-import { toLocalDate } from '../domain/format/dates';
-import type { LocalDate } from '../domain/entities';
 import { groupByRoute } from '../domain/routeRecord';
 import { withTimeout } from '../services/withTimeout';
+import { readClock } from './clockThunks';
 import { deleteExpiredExports } from './exportThunks';
 import { recordsLoaded } from './recordsSlice';
-import { clockRead, databaseOpenFinished } from './sessionSlice';
+import { databaseOpenFinished } from './sessionSlice';
 import { loadSettings } from './settingsThunks';
 import type { AppThunk } from './store';
 import { showWarning, toastDismissed } from './toastSlice';
@@ -13,11 +12,6 @@ import { showWarning, toastDismissed } from './toastSlice';
 // After some native errors the driver never calls back. Loading gets longer, as it grows with the data.
 const OPEN_TIMEOUT_MS = 10_000;
 const LOAD_TIMEOUT_MS = 60_000;
-
-export function readClock(): AppThunk<LocalDate> {
-  return (dispatch, _getState, { services }) =>
-    dispatch(clockRead(toLocalDate(services.getCurrentTime()))).payload;
-}
 
 /** A database that opens but cannot be read counts as a failed open. */
 function openDatabase(): AppThunk<Promise<void>> {

@@ -1,8 +1,9 @@
 import type { Walk, WalkFields } from '../domain/entities';
-import { getSnapshot, takeSnapshot } from '../domain/walks/walkHistory';
+import { getSnapshot, takeSnapshot } from '../domain/walks/snapshots';
 import { commitRemoval, commitWrite, type WriteThunk } from './commitWrite';
+import { getProfileStats } from './memoizedFunctions';
 import { walkRemoved, walksSaved } from './recordsSlice';
-import { getProfileStats, requireRouteRecord } from './selectors';
+import { requireRouteRecord } from './selectors';
 import { showSuccess, type UndoAction } from './toastSlice';
 
 export function insertWalkRow(

@@ -1,8 +1,9 @@
 import type { Waypoint, WaypointFields } from '../domain/entities';
-import { findOutdatedWalks } from '../domain/walks/walkHistory';
+import { findOutdatedWalks } from '../domain/walks/snapshots';
 import { commitRemoval, commitWrite, type WriteThunk } from './commitWrite';
+import { getProfileStats } from './memoizedFunctions';
 import { waypointRemoved, waypointSaved } from './recordsSlice';
-import { getProfileStats, selectRouteRecord } from './selectors';
+import { selectRouteRecord } from './selectors';
 import type { RootState } from './store';
 import { showSuccess, type UndoAction } from './toastSlice';
 

@@ -1,4 +1,4 @@
-import { readClock } from '../../src/store/startupThunks';
+import { readClock } from '../../src/store/clockThunks';
 import { startTestStore } from './testStore';
 
 test('a launch reads the local date', async () => {

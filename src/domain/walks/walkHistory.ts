@@ -1,5 +1,4 @@
-import type { LocalDate, RouteSnapshot, Walk } from '../entities';
-import type { ProfileStats } from '../routes/profile';
+import type { LocalDate, Walk } from '../entities';
 
 export interface WalkHistory {
   walkCount: number;
@@ -28,40 +27,6 @@ export function computeWalkHistory(walks: readonly Walk[]): WalkHistory | null {
     fastestWalk,
     totalDurationS,
   };
-}
-
-export function takeSnapshot({
-  lengthM,
-  ascentM,
-  descentM,
-}: ProfileStats): RouteSnapshot {
-  return {
-    routeLengthM: lengthM ?? 0,
-    routeAscentM: ascentM ?? 0,
-    routeDescentM: descentM ?? 0,
-  };
-}
-
-export function getSnapshot({
-  routeLengthM,
-  routeAscentM,
-  routeDescentM,
-}: Walk): RouteSnapshot {
-  return { routeLengthM, routeAscentM, routeDescentM };
-}
-
-/** The walks whose snapshot differs from the route. All values are whole micrometres, so `!==` is exact. */
-export function findOutdatedWalks(
-  walks: readonly Walk[],
-  stats: ProfileStats,
-): Walk[] {
-  const current = takeSnapshot(stats);
-  return walks.filter(
-    walk =>
-      walk.routeLengthM !== current.routeLengthM ||
-      walk.routeAscentM !== current.routeAscentM ||
-      walk.routeDescentM !== current.routeDescentM,
-  );
 }
 
 /** A route's only walk is not marked: there is nothing to be faster than. */

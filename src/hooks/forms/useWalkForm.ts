@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { toLocalDate } from '../../domain/format/dates';
 import type { Walk, WalkFields } from '../../domain/entities';
+import { toLocalDate } from '../../domain/format/dates';
 import {
   createWalkDraft,
   findDateError,
@@ -11,11 +11,11 @@ import {
   type WalkErrors,
 } from '../../domain/walks/walkForm';
 import { useServices } from '../../services/ServicesContext';
-import { readClock } from '../../store/startupThunks';
+import { readClock } from '../../store/clockThunks';
 import { useAppDispatch } from '../storeHooks';
+import { useToday } from '../useToday';
 import { useErrorVisibility } from './useErrorVisibility';
 import type { RepeatableForm } from './useFormSheet';
-import { useToday } from '../useToday';
 
 export interface WalkFormState extends RepeatableForm<WalkFields> {
   draft: WalkDraft;

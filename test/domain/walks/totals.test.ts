@@ -1,8 +1,8 @@
 import type { Walk } from '../../../src/domain/entities';
-import { computeProfileStats } from '../../../src/domain/routes/profile';
 import { groupByRoute } from '../../../src/domain/routeRecord';
+import { computeProfileStats } from '../../../src/domain/routes/profile';
+import { takeSnapshot } from '../../../src/domain/walks/snapshots';
 import { computeTotals } from '../../../src/domain/walks/totals';
-import { takeSnapshot } from '../../../src/domain/walks/walkHistory';
 import { buildRoute, buildWalk, buildWaypoints } from '../../support/factories';
 import { imperialFormatter, metricFormatter, toPlainText } from '../formatters';
 

@@ -1,11 +1,13 @@
-import { computeProfileStats } from '../../../src/domain/routes/profile';
 import { compareWalksNewestFirst } from '../../../src/domain/routeRecord';
+import { computeProfileStats } from '../../../src/domain/routes/profile';
 import { describeSnapshotChanges } from '../../../src/domain/walks/snapshotChanges';
 import {
-  computeWalkHistory,
   findOutdatedWalks,
-  isMarkedFastest,
   takeSnapshot,
+} from '../../../src/domain/walks/snapshots';
+import {
+  computeWalkHistory,
+  isMarkedFastest,
 } from '../../../src/domain/walks/walkHistory';
 import { buildWalk, buildWaypoints } from '../../support/factories';
 import { metricFormatter } from '../formatters';
