@@ -6,6 +6,7 @@ import type { Repository } from '../src/database/Repository';
 import type { SqlConnection, SqlValue } from '../src/database/SqlConnection';
 import { openSqliteRepository } from '../src/database/sqliteRepository';
 import type { LocalDate } from '../src/domain/entities';
+import { logError } from '../src/native/logError';
 import type { DatabaseService } from '../src/services/AppServices';
 import { createEdgeCaseData } from './data/edgeCaseData';
 import {
@@ -81,9 +82,11 @@ export function createBrowserDatabase(
       },
     };
 
-    const repository = await openSqliteRepository(connection);
+    const repository = await openSqliteRepository(connection, logError);
     if (bytes === undefined && data !== undefined && !hasStartedOver) {
-      await repository.insertDataSet(DATA_FACTORIES[data](today, seed));
+      await repository.applyChange({
+        added: DATA_FACTORIES[data](today, seed),
+      });
     }
     if (bytes === undefined && isPersistent) {
       await persistDatabase(key, database);

@@ -1,4 +1,5 @@
 import { toLocalDate, toLocalNoon } from '../src/domain/format/dates';
+import { logError } from '../src/native/logError';
 import type {
   AppServices,
   DeviceLocale,
@@ -53,5 +54,6 @@ export function createPreviewServices(options: PreviewOptions): AppServices {
     getFontScale: () => options.fontScale,
     getCurrentTime,
     createId: () => crypto.randomUUID(),
+    logError,
   };
 }

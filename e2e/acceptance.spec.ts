@@ -177,27 +177,36 @@ test('7. the history shows the walk count, last date and fastest time', async ({
   });
 });
 
-test('8. Totals sums the walks', async ({ page }) => {
-  await addWalkedRidgeLoop(page);
-  await goBack(page);
-
-  await openTab(page, 'Totals');
-
-  await expectFigures(page, {
-    'Total hours': '4.1 h',
-    'Total distance': '16.00 km',
-    'Total ascent': '1,160 m',
-    'Total descent': '1,200 m',
-    'Biggest single ascent': '580 m',
+test.describe('8. Totals', () => {
+  test.beforeEach(async ({ page }) => {
+    await addWalkedRidgeLoop(page);
+    await goBack(page);
+    await openTab(page, 'Totals');
   });
-  await expect(page.getByTestId(/^bar-/).filter({ visible: true })).toHaveCount(
-    2,
-  );
-  await expect(page.getByTestId('bar-2026-03')).toBeVisible();
-  await expect(page.getByTestId('bar-2026-04')).toBeVisible();
-  await expect(getRankingRows(page)).toHaveAccessibleName(
-    'Ridge loop, 16 kilometres, 100%',
-  );
+
+  test('sums the walks', async ({ page }) => {
+    await expectFigures(page, {
+      'Total hours': '4.1 h',
+      'Total distance': '16.00 km',
+      'Total ascent': '1,160 m',
+      'Total descent': '1,200 m',
+      'Biggest single ascent': '580 m',
+    });
+  });
+
+  test('has bars in March and April only', async ({ page }) => {
+    await expect(
+      page.getByTestId(/^bar-/).filter({ visible: true }),
+    ).toHaveCount(2);
+    await expect(page.getByTestId('bar-2026-03')).toBeVisible();
+    await expect(page.getByTestId('bar-2026-04')).toBeVisible();
+  });
+
+  test('gives Ridge loop all the distance', async ({ page }) => {
+    await expect(getRankingRows(page)).toHaveAccessibleName(
+      'Ridge loop, 16 kilometres, 100%',
+    );
+  });
 });
 
 test('9. deleting a waypoint leaves the totals of logged walks unchanged', async ({

@@ -6,12 +6,12 @@ import { Provider } from 'react-redux';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { useAppDispatch, useAppSelector } from './hooks/storeHooks';
 import { useResolvedTheme } from './hooks/useResolvedTheme';
-import { useToastLifecycle } from './hooks/useToast';
+import { useToastLifecycle } from './hooks/useToasts';
 import { RootNavigator } from './navigation/RootNavigator';
 import { LoadingScreen } from './screens/LoadingScreen';
 import { UnexpectedErrorScreen } from './screens/UnexpectedErrorScreen';
 import type { AppServices } from './services/AppServices';
-import { ServicesContext } from './services/ServicesContext';
+import { ServicesContext, useServices } from './services/ServicesContext';
 import { readClock } from './store/clockThunks';
 import { startApp } from './store/startupThunks';
 import { createAppStore } from './store/store';
@@ -39,6 +39,7 @@ function renderErrorScreen(resetError: () => void): ReactElement {
 }
 
 function ThemedApp(): ReactElement {
+  const { logError } = useServices();
   const theme = useResolvedTheme();
   const isStarting = useAppSelector(
     ({ session }) =>
@@ -56,7 +57,7 @@ function ThemedApp(): ReactElement {
           }
         />
         <SafeAreaProvider>
-          <ErrorBoundary renderFallback={renderErrorScreen}>
+          <ErrorBoundary renderFallback={renderErrorScreen} logError={logError}>
             {isStarting ? <LoadingScreen /> : <RootNavigator />}
           </ErrorBoundary>
         </SafeAreaProvider>

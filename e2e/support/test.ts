@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest, type Page } from '@playwright/test';
 
 const LOCAL_URL = /^(blob:)?http:\/\/localhost:|^data:/;
 
@@ -6,6 +6,11 @@ interface Fixtures {
   /** Whether the page may log errors, as React does for a caught render error. */
   allowsConsoleErrors: boolean;
   pageMonitor: void;
+}
+
+/** The preview's `fail` option causes errors, which the app logs. */
+function isRequestedFailure(page: Page, text: string): boolean {
+  return page.url().includes('fail=') && text.startsWith('[Ridgebook]');
 }
 
 /** Every test fails on a request that leaves localhost, and on any error or warning in the page. */
@@ -25,7 +30,8 @@ export const test = baseTest.extend<Fixtures>({
       page.on('console', message => {
         if (
           !allowsConsoleErrors &&
-          ['error', 'warning'].includes(message.type())
+          ['error', 'warning'].includes(message.type()) &&
+          !isRequestedFailure(page, message.text())
         ) {
           problems.push(`Console ${message.type()}: ${message.text()}`);
         }

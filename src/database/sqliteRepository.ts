@@ -1,7 +1,10 @@
+import { concatRows, indexById, type DataChange } from '../domain/dataChange';
+import type { LogError } from '../domain/LogError';
 import { migrateSchema } from './migrations';
 import type { Repository } from './Repository';
 import type { SqlConnection } from './SqlConnection';
 import {
+  deleteRows,
   insertRows,
   ROUTES_TABLE,
   selectRows,
@@ -17,13 +20,16 @@ import {
 /** Takes ownership of `connection`, and closes it if it cannot be prepared. */
 export async function openSqliteRepository(
   connection: SqlConnection,
+  logError: LogError,
 ): Promise<Repository> {
-  const queue = createTransactionQueue(connection);
+  const queue = createTransactionQueue(connection, logError);
   try {
     await enableForeignKeys(connection);
     await migrateSchema(connection, queue);
   } catch (error) {
-    await connection.close().catch(() => undefined);
+    await connection
+      .close()
+      .catch(closeError => logError('closeConnection', closeError));
     throw error;
   }
   return createRepository(connection, queue);
@@ -40,21 +46,45 @@ async function enableForeignKeys(connection: SqlConnection): Promise<void> {
   }
 }
 
+/**
+ * An edited waypoint or walk is deleted and inserted again. That takes few statements for many rows,
+ * and lets a waypoint move onto a distance that another one leaves. An edited route is updated,
+ * because deleting it would cascade.
+ */
+async function writeChange(
+  connection: SqlConnection,
+  change: DataChange,
+): Promise<void> {
+  const removed = concatRows([change.removed]);
+  const added = concatRows([change.added]);
+  const removedRoutes = indexById(removed.routes);
+  const addedRoutes = indexById(added.routes);
+
+  await deleteRows(connection, WALKS_TABLE, removed.walks);
+  await deleteRows(connection, WAYPOINTS_TABLE, removed.waypoints);
+  await deleteRows(
+    connection,
+    ROUTES_TABLE,
+    removed.routes.filter(({ id }) => !addedRoutes.has(id)),
+  );
+  await updateRows(
+    connection,
+    ROUTES_TABLE,
+    added.routes.filter(({ id }) => removedRoutes.has(id)),
+  );
+  await insertRows(
+    connection,
+    ROUTES_TABLE,
+    added.routes.filter(({ id }) => !removedRoutes.has(id)),
+  );
+  await insertRows(connection, WAYPOINTS_TABLE, added.waypoints);
+  await insertRows(connection, WALKS_TABLE, added.walks);
+}
+
 function createRepository(
   connection: SqlConnection,
   { runTask, runTransaction }: TransactionQueue,
 ): Repository {
-  function runStatements(
-    statements: string[],
-    parameters?: string[],
-  ): Promise<void> {
-    return runTransaction(async () => {
-      for (const statement of statements) {
-        await connection.execute(statement, parameters);
-      }
-    });
-  }
-
   return {
     loadDataSet: () =>
       runTask(async () => ({
@@ -63,44 +93,15 @@ function createRepository(
         walks: await selectRows(connection, WALKS_TABLE),
       })),
 
-    insertDataSet: ({ routes = [], waypoints = [], walks = [] }) =>
-      runTransaction(async () => {
-        await insertRows(connection, ROUTES_TABLE, routes);
-        await insertRows(connection, WAYPOINTS_TABLE, waypoints);
-        await insertRows(connection, WALKS_TABLE, walks);
-      }),
-
-    saveRoute: route =>
-      runTransaction(() => updateRows(connection, ROUTES_TABLE, [route])),
-
-    saveWaypoint: waypoint =>
-      runTransaction(() => updateRows(connection, WAYPOINTS_TABLE, [waypoint])),
-
-    saveWalks: walks =>
-      runTransaction(() => updateRows(connection, WALKS_TABLE, walks)),
-
-    removeRoute: routeId =>
-      runStatements(
-        [
-          'DELETE FROM walks WHERE routeId = ?',
-          'DELETE FROM waypoints WHERE routeId = ?',
-          'DELETE FROM routes WHERE id = ?',
-        ],
-        [routeId],
-      ),
-
-    removeWaypoint: waypointId =>
-      runStatements(['DELETE FROM waypoints WHERE id = ?'], [waypointId]),
-
-    removeWalk: walkId =>
-      runStatements(['DELETE FROM walks WHERE id = ?'], [walkId]),
+    applyChange: change =>
+      runTransaction(() => writeChange(connection, change)),
 
     removeAllRows: () =>
-      runStatements([
-        'DELETE FROM walks',
-        'DELETE FROM waypoints',
-        'DELETE FROM routes',
-      ]),
+      runTransaction(async () => {
+        for (const { name } of [WALKS_TABLE, WAYPOINTS_TABLE, ROUTES_TABLE]) {
+          await connection.execute(`DELETE FROM ${name}`);
+        }
+      }),
 
     // Neither statement may run inside a transaction.
     vacuum: () =>

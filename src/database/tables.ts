@@ -59,7 +59,7 @@ function getParameters<Row extends SqlRow<Row>>(
     const value: SqlValue = row[column];
     if (typeof value === 'number' && !Number.isFinite(value)) {
       throw new RangeError(
-        `Column ${column} of row ${row.id} is ${value}; expected a finite number`,
+        `Column ${column} is ${value}; expected a finite number`,
       );
     }
     return value;
@@ -74,19 +74,41 @@ export function selectRows<Row>(
 }
 
 /** Each statement is one native call, so each carries as many rows as fit. */
+function splitIntoBatches<Row>(
+  rows: readonly Row[],
+  parametersPerRow: number,
+): Row[][] {
+  const batchSize = Math.floor(MAX_PARAMETER_COUNT / parametersPerRow);
+  return Array.from(
+    { length: Math.ceil(rows.length / batchSize) },
+    (_, index) => rows.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
+
 export async function insertRows<Row extends SqlRow<Row>>(
   connection: SqlConnection,
   { name, columns }: Table<Row>,
   rows: readonly Row[],
 ): Promise<void> {
-  const batchSize = Math.floor(MAX_PARAMETER_COUNT / columns.length);
   const rowPlaceholders = `(${columns.map(() => '?').join(', ')})`;
-  for (let start = 0; start < rows.length; start += batchSize) {
-    const batch = rows.slice(start, start + batchSize);
+  for (const batch of splitIntoBatches(rows, columns.length)) {
     const placeholders = batch.map(() => rowPlaceholders).join(', ');
     await connection.execute(
       `INSERT INTO ${name} (${columns.join(', ')}) VALUES ${placeholders}`,
       batch.flatMap(row => getParameters(row, columns)),
+    );
+  }
+}
+
+export async function deleteRows<Row extends SqlRow<Row>>(
+  connection: SqlConnection,
+  { name }: Table<Row>,
+  rows: readonly Row[],
+): Promise<void> {
+  for (const batch of splitIntoBatches(rows, 1)) {
+    await connection.execute(
+      `DELETE FROM ${name} WHERE id IN (${batch.map(() => '?').join(', ')})`,
+      batch.map(row => row.id),
     );
   }
 }

@@ -1,22 +1,19 @@
+import type { LogError } from '../domain/LogError';
 import type { SqlConnection } from './SqlConnection';
+import { createTaskQueue, type RunTask } from './taskQueue';
 
 /** Serialises all access to one connection, so that statements of two tasks never interleave. */
 export interface TransactionQueue {
-  runTask<Result>(task: () => Promise<Result>): Promise<Result>;
+  runTask: RunTask;
   /** Runs `task` between BEGIN and COMMIT, and rolls back if any step rejects. */
   runTransaction(task: () => Promise<unknown>): Promise<void>;
 }
 
 export function createTransactionQueue(
   connection: SqlConnection,
+  logError: LogError,
 ): TransactionQueue {
-  let tail: Promise<unknown> = Promise.resolve();
-
-  function runTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = tail.then(task);
-    tail = result.catch(() => undefined);
-    return result;
-  }
+  const runTask = createTaskQueue();
 
   function runTransaction(task: () => Promise<unknown>): Promise<void> {
     return runTask(async () => {
@@ -26,7 +23,9 @@ export function createTransactionQueue(
         await connection.execute('COMMIT');
       } catch (error) {
         // ROLLBACK itself fails when SQLite has already rolled back, as it does on a full disk.
-        await connection.execute('ROLLBACK').catch(() => undefined);
+        await connection
+          .execute('ROLLBACK')
+          .catch(rollbackError => logError('rollback', rollbackError));
         throw error;
       }
     });

@@ -1,4 +1,4 @@
-import type { DataSet, Route, Walk, Waypoint } from './entities';
+import type { DataSet, ProfilePoint, Route, Walk, Waypoint } from './entities';
 
 /** A route with its rows. */
 export interface RouteRecord {
@@ -17,12 +17,26 @@ export function compareDescending(first: string, second: string): number {
   return first > second ? -1 : 1;
 }
 
+export function compareByDistance(
+  first: ProfilePoint,
+  second: ProfilePoint,
+): number {
+  return first.distanceM - second.distanceM;
+}
+
 export function compareWalksNewestFirst(first: Walk, second: Walk): number {
   return (
     compareDescending(first.date, second.date) ||
     compareDescending(first.createdAt, second.createdAt) ||
     compareDescending(first.id, second.id)
   );
+}
+
+export function findRecord(
+  records: readonly RouteRecord[],
+  routeId: string,
+): RouteRecord | undefined {
+  return records.find(record => record.route.id === routeId);
 }
 
 /** Every `routeId` in `dataSet` must name one of its routes. */
@@ -44,9 +58,7 @@ export function groupByRoute({
     recordsById.get(walk.routeId)!.walks.push(walk);
   }
   for (const record of records) {
-    record.waypoints.sort(
-      (first, second) => first.distanceM - second.distanceM,
-    );
+    record.waypoints.sort(compareByDistance);
     record.walks.sort(compareWalksNewestFirst);
   }
   return records;

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 export interface ExclusiveTask {
   isRunning: boolean;
@@ -7,26 +7,23 @@ export interface ExclusiveTask {
 }
 
 export function useExclusiveTask(): ExclusiveTask {
+  // The ref, unlike the state, is current for a second call before the next render.
   const isLockedRef = useRef(false);
-  const [status, setStatus] = useState({ isRunning: false });
-
-  // Unlocks only after the task's result has rendered; before that, a tap would submit the old form again.
-  useEffect(() => {
-    isLockedRef.current = status.isRunning;
-  }, [status]);
+  const [isRunning, setIsRunning] = useState(false);
 
   async function runTask(task: () => Promise<unknown>): Promise<void> {
     if (isLockedRef.current) {
       return;
     }
     isLockedRef.current = true;
-    setStatus({ isRunning: true });
+    setIsRunning(true);
     try {
       await task();
     } finally {
-      setStatus({ isRunning: false });
+      isLockedRef.current = false;
+      setIsRunning(false);
     }
   }
 
-  return { isRunning: status.isRunning, runTask };
+  return { isRunning, runTask };
 }

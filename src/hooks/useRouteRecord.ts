@@ -1,15 +1,14 @@
 import type { RouteRecord } from '../domain/routeRecord';
 import { selectRouteRecord } from '../store/selectors';
 import { useAppSelector } from './storeHooks';
+import { useLastDefined } from './useLastDefined';
 
-/** After the route is deleted, keeps returning its last record while the screen closes. */
 export function useRouteRecord(routeId: string): RouteRecord {
-  const record = useAppSelector(
-    state => selectRouteRecord(state, routeId),
-    (previous, next) => next === previous || next === undefined,
+  const record = useLastDefined(
+    useAppSelector(state => selectRouteRecord(state, routeId)),
   );
   if (record === undefined) {
-    throw new Error(`No route has id ${routeId}`);
+    throw new Error('useRouteRecord was mounted with an unknown routeId');
   }
   return record;
 }

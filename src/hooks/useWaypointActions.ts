@@ -25,7 +25,11 @@ export function useWaypointActions(): WaypointActions {
         dispatch(
           showWarning(
             'Waypoints stay in distance order. Change its distance to move it.',
-            { type: 'editDistance', waypoint },
+            {
+              type: 'editDistance',
+              routeId: waypoint.routeId,
+              waypointId: waypoint.id,
+            },
           ),
         ),
     }),

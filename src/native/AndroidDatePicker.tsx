@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { toLocalDate } from '../domain/format/dates';
 import type { DatePickerProps } from '../services/AppServices';
 import { getDatePickerRange } from './datePickerRange';
+import { logError } from './logError';
 
 /**
  * Opens the system dialog once per mount. Confirming closes the dialog, so `onDismiss` follows
@@ -36,13 +37,18 @@ export function AndroidDatePicker({
       mode: 'date',
       onValueChange: (_event, selectedInstant) => handleClose(selectedInstant),
       onDismiss: () => handleClose(),
-      onError: () => handleClose(),
+      onError: error => {
+        logError('openDatePicker', error);
+        handleClose();
+      },
     });
     return () => {
       if (isOpen) {
         isOpen = false;
         // Rejects when the activity is gone, and its dialog with it.
-        DateTimePickerAndroid.dismiss('date').catch(() => undefined);
+        DateTimePickerAndroid.dismiss('date').catch(error =>
+          logError('dismissDatePicker', error),
+        );
       }
     };
   }, []);

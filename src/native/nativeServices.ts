@@ -12,11 +12,12 @@ import {
   writeExport,
 } from './exportFiles';
 import { IosDatePicker } from './IosDatePicker';
+import { logError } from './logError';
 import { pickTextFile } from './pickTextFile';
 
 export function createNativeServices(): AppServices {
   return {
-    database: createDatabaseService(),
+    database: createDatabaseService(logError),
     settingsStorage: AsyncStorage,
     files: {
       writeExport,
@@ -34,5 +35,6 @@ export function createNativeServices(): AppServices {
     getFontScale: () => PixelRatio.getFontScale(),
     getCurrentTime: () => new Date(),
     createId: createUuid,
+    logError,
   };
 }

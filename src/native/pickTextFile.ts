@@ -9,6 +9,7 @@ import {
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import type { FileSelection } from '../services/AppServices';
+import { logError } from './logError';
 
 const LOCAL_COPY_NAME = 'import.json';
 
@@ -65,6 +66,8 @@ export async function pickTextFile(
       : { status: 'read', fileName, text: await readFile(path, 'utf8') };
   } finally {
     // The system evicts a cached copy that cannot be deleted now.
-    await unlink(path.slice(0, path.lastIndexOf('/'))).catch(() => undefined);
+    await unlink(path.slice(0, path.lastIndexOf('/'))).catch(error =>
+      logError('deleteLocalCopy', error),
+    );
   }
 }

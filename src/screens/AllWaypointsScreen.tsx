@@ -6,7 +6,7 @@ import { PlusIcon } from '../components/common/icons';
 import { Screen } from '../components/common/Screen';
 import { StackHeader } from '../components/common/StackHeader';
 import { VirtualList } from '../components/common/VirtualList';
-import { FieldError } from '../components/forms/FieldError';
+import { FieldGroup } from '../components/forms/FieldGroup';
 import { SearchField } from '../components/forms/SearchField';
 import { RaisedRowProvider, RowCell } from '../components/waypoints/RaisedRow';
 import { WaypointRow } from '../components/waypoints/WaypointRow';
@@ -70,14 +70,15 @@ export function AllWaypointsScreen({
       }
     >
       <View style={styles.search}>
-        <SearchField
-          label={`Go to distance (${distanceUnit.symbol})`}
-          placeholder={isStacked ? `Go to ${distanceUnit.symbol}` : undefined}
-          keyboardType="decimal-pad"
-          query={distanceText}
-          onChange={scrollToDistance}
-        />
-        <FieldError message={distanceError} />
+        <FieldGroup error={distanceError}>
+          <SearchField
+            label={`Go to distance (${distanceUnit.symbol})`}
+            placeholder={isStacked ? `Go to ${distanceUnit.symbol}` : undefined}
+            keyboardType="decimal-pad"
+            query={distanceText}
+            onChange={scrollToDistance}
+          />
+        </FieldGroup>
       </View>
       <RaisedRowProvider>
         <VirtualList

@@ -6,30 +6,23 @@ import { TypedConfirmationSheet } from '../components/sheets/TypedConfirmationSh
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useDataSummary } from '../hooks/useDataSummary';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';
-import type { ScreenProps } from '../navigation/routeParams';
+import { popToRoutes } from '../navigation/navigationActions';
 import { exportAllData } from '../store/exportThunks';
 import { deleteAllData } from '../store/resetThunks';
 import { selectHasRoutes } from '../store/selectors';
 
-export function DeleteAllDataSheet({
-  navigation,
-}: ScreenProps<'DeleteAllData'>): ReactElement {
+export function DeleteAllDataSheet(): ReactElement {
   const dispatch = useAppDispatch();
   const dataSummary = useDataSummary();
   const hasRoutes = useAppSelector(selectHasRoutes);
   const { isRunning, runTask } = useExclusiveTask();
 
-  async function confirmDeletion(): Promise<void> {
-    if ((await dispatch(deleteAllData())) && navigation.isFocused()) {
-      navigation.popTo('Tabs', { screen: 'Routes' });
-    }
-  }
-
   return (
     <TypedConfirmationSheet
       title="Delete all data?"
       confirmLabel="Delete everything"
-      onConfirm={confirmDeletion}
+      onConfirm={() => dispatch(deleteAllData())}
+      getCloseAction={popToRoutes}
     >
       <AppText color="onSurfaceMuted">{`This removes ${dataSummary} from this phone, and resets your settings. It can't be undone.`}</AppText>
       {hasRoutes && (

@@ -1,49 +1,52 @@
+import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
-import { LinkButton } from '../components/common/LinkButton';
 import { Sheet } from '../components/sheets/Sheet';
+import { useSubmission } from '../hooks/forms/useSubmission';
 import { useAppDispatch } from '../hooks/storeHooks';
-import { useExclusiveTask } from '../hooks/useExclusiveTask';
 import { useFormatter } from '../hooks/useFormatter';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import type { ScreenProps } from '../navigation/routeParams';
 import { removeRoute } from '../store/routeThunks';
-import { showSuccess } from '../store/toastSlice';
+import { LAYOUT } from '../styles/layout';
 
 export function DeleteRouteSheet({
-  navigation,
   route: { params },
 }: ScreenProps<'DeleteRoute'>): ReactElement {
   const dispatch = useAppDispatch();
   const { formatCount } = useFormatter();
   const { route, waypoints, walks } = useRouteRecord(params.routeId);
-  const { runTask } = useExclusiveTask();
+  const { guard, saveAndClose } = useSubmission();
   const totalsWarning = walks.length > 0 ? ' Your totals will go down.' : '';
-
-  async function confirmRemoval(): Promise<void> {
-    if (await dispatch(removeRoute(route.id))) {
-      dispatch(showSuccess('Route deleted'));
-      navigation.popToTop();
-    }
-  }
 
   return (
     <Sheet
       title="Delete this route?"
       footer={
-        <>
+        <View style={LAYOUT.stack}>
           <Button
             label="Delete route"
             variant="danger"
-            onPress={() => runTask(confirmRemoval)}
+            onPress={() =>
+              saveAndClose(
+                () => dispatch(removeRoute(route.id)),
+                StackActions.popToTop,
+              )
+            }
           />
-          <LinkButton label="Keep route" onPress={() => navigation.goBack()} />
-        </>
+          {/* Lowest, because the menu's "Delete route" was there. */}
+          <Button
+            label="Keep route"
+            variant="secondary"
+            onPress={() => guard.leaveSheet()}
+          />
+        </View>
       }
     >
       <AppText color="onSurfaceMuted">
-        {`This removes “${route.name}” with its ${formatCount(waypoints.length, 'waypoint')} and ${formatCount(walks.length, 'walk')}.${totalsWarning} It can't be undone.`}
+        {`This removes “${route.name}” with its ${formatCount(waypoints.length, 'waypoint')} and ${formatCount(walks.length, 'walk')}.${totalsWarning}`}
       </AppText>
     </Sheet>
   );

@@ -1,4 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RouteFormSheet } from '../components/routes/RouteFormSheet';
 import { useAppDispatch } from '../hooks/storeHooks';
@@ -17,9 +16,9 @@ export function EditRouteSheet({
       initialDraft={{ name: route.name, notes: route.notes ?? '' }}
       visibleFields={[params.field]}
       onSave={async fields =>
-        (await dispatch(saveRoute(route, fields)))
-          ? CommonActions.goBack()
-          : null
+        (await dispatch(
+          saveRoute(route.id, { [params.field]: fields[params.field] }),
+        )) && route.id
       }
     />
   );

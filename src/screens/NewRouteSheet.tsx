@@ -1,7 +1,7 @@
-import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RouteFormSheet } from '../components/routes/RouteFormSheet';
 import { useAppDispatch } from '../hooks/storeHooks';
+import { replaceWithRoute } from '../navigation/navigationActions';
 import { insertRoute } from '../store/routeThunks';
 
 export function NewRouteSheet(): ReactElement {
@@ -11,12 +11,8 @@ export function NewRouteSheet(): ReactElement {
       title="New route"
       initialDraft={{ name: '', notes: '' }}
       visibleFields={['name', 'notes']}
-      onSave={async fields => {
-        const routeId = await dispatch(insertRoute(fields));
-        return routeId === null
-          ? null
-          : StackActions.replace('RouteDetail', { routeId });
-      }}
+      onSave={fields => dispatch(insertRoute(fields))}
+      getCloseAction={replaceWithRoute}
     />
   );
 }

@@ -3,14 +3,16 @@ import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { FileXIcon } from '../components/common/icons';
 import { RowContent } from '../components/common/RowContent';
-import { Sheet } from '../components/sheets/Sheet';
 import { Surface } from '../components/common/Surface';
 import { RestoreSummary } from '../components/settings/RestoreSummary';
+import { Sheet } from '../components/sheets/Sheet';
 import { useAnnouncement } from '../hooks/announcements';
+import { useSubmission } from '../hooks/forms/useSubmission';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';
+import { popToRoutes } from '../navigation/navigationActions';
 import type { ScreenProps } from '../navigation/routeParams';
-import { restoreClosed, type RestorePreview } from '../store/restoreSlice';
+import { restoreClosed } from '../store/restoreSlice';
 import { applyRestore, pickRestoreFile } from '../store/restoreThunks';
 
 export function RestoreSheet({
@@ -18,7 +20,8 @@ export function RestoreSheet({
 }: ScreenProps<'Restore'>): ReactElement | null {
   const dispatch = useAppDispatch();
   const pendingRestore = useAppSelector(state => state.restore);
-  const { isRunning, runTask } = useExclusiveTask();
+  const { isRunning, saveAndClose } = useSubmission();
+  const { runTask } = useExclusiveTask();
 
   useAnnouncement(pendingRestore?.preview.error);
 
@@ -65,12 +68,6 @@ export function RestoreSheet({
     );
   }
 
-  async function confirmRestore(confirmed: RestorePreview): Promise<void> {
-    if ((await dispatch(applyRestore(confirmed))) && navigation.isFocused()) {
-      navigation.popTo('Tabs', { screen: 'Routes' });
-    }
-  }
-
   const hasAdditions =
     preview.additions.routes.length + preview.additions.walks.length > 0;
   return (
@@ -81,7 +78,9 @@ export function RestoreSheet({
           <Button
             label="Restore"
             isBusy={isRunning}
-            onPress={() => runTask(() => confirmRestore(preview))}
+            onPress={() =>
+              saveAndClose(() => dispatch(applyRestore(preview)), popToRoutes)
+            }
           />
         ) : (
           <Button label="Done" onPress={() => navigation.goBack()} />

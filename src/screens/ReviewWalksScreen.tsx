@@ -11,8 +11,8 @@ import { StackHeader } from '../components/common/StackHeader';
 import { VirtualList } from '../components/common/VirtualList';
 import { OutdatedWalkRow } from '../components/walks/OutdatedWalkRow';
 import { findOutdatedWalks, takeSnapshot } from '../domain/walks/snapshots';
+import { useSubmission } from '../hooks/forms/useSubmission';
 import { useAppDispatch } from '../hooks/storeHooks';
-import { useExclusiveTask } from '../hooks/useExclusiveTask';
 import { useFormatter } from '../hooks/useFormatter';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import type { ScreenProps } from '../navigation/routeParams';
@@ -25,13 +25,12 @@ function toggleMember(ids: ReadonlySet<string>, id: string): Set<string> {
 }
 
 export function ReviewWalksScreen({
-  navigation,
   route: { params },
 }: ScreenProps<'ReviewWalks'>): ReactElement {
   const dispatch = useAppDispatch();
   const { formatCount } = useFormatter();
   const { route, waypoints, walks } = useRouteRecord(params.routeId);
-  const { isRunning, runTask } = useExclusiveTask();
+  const { isRunning, saveAndClose } = useSubmission();
   const stats = getProfileStats(waypoints);
   const currentSnapshot = useMemo(() => takeSnapshot(stats), [stats]);
   const outdatedWalks = useMemo(
@@ -55,15 +54,6 @@ export function ReviewWalksScreen({
           onPress: () =>
             setSelectedIds(new Set(outdatedWalks.map(walk => walk.id))),
         };
-
-  async function confirmSelection(): Promise<void> {
-    if (
-      (await dispatch(retakeSnapshots(route.id, selectedWalks))) &&
-      navigation.isFocused()
-    ) {
-      navigation.goBack();
-    }
-  }
 
   const header = <StackHeader title="Review walks" subtitle={route.name} />;
   if (outdatedWalks.length === 0) {
@@ -90,7 +80,9 @@ export function ReviewWalksScreen({
           }
           isDisabled={selectedWalks.length === 0}
           isBusy={isRunning}
-          onPress={() => runTask(confirmSelection)}
+          onPress={() =>
+            saveAndClose(() => dispatch(retakeSnapshots(route.id, selectedIds)))
+          }
         />
       }
     >

@@ -13,13 +13,13 @@ import {
   findTransformError,
   type RouteTransform,
 } from '../domain/routes/routeTransforms';
+import { useSubmission } from '../hooks/forms/useSubmission';
 import { useAppDispatch } from '../hooks/storeHooks';
-import { useExclusiveTask } from '../hooks/useExclusiveTask';
 import { useFormatter } from '../hooks/useFormatter';
 import { useRouteRecord } from '../hooks/useRouteRecord';
+import { replaceWithRoute } from '../navigation/navigationActions';
 import type { ScreenProps } from '../navigation/routeParams';
 import { insertDerivedRoute } from '../store/routeThunks';
-import { showSuccess } from '../store/toastSlice';
 
 const TRANSFORMS: readonly (Pick<ListAction, 'icon' | 'title' | 'subtitle'> & {
   transform: RouteTransform;
@@ -52,18 +52,7 @@ export function RouteMenuSheet({
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
   const record = useRouteRecord(routeId);
-  const { runTask } = useExclusiveTask();
-
-  async function applyTransform(transform: RouteTransform): Promise<void> {
-    const newRouteId = await dispatch(insertDerivedRoute(record, transform));
-    if (newRouteId === null) {
-      return;
-    }
-    dispatch(showSuccess('New route created'));
-    if (navigation.isFocused()) {
-      navigation.replace('RouteDetail', { routeId: newRouteId });
-    }
-  }
+  const { saveAndClose } = useSubmission();
 
   const transformActions = TRANSFORMS.map(
     ({ transform, ...content }): ListAction => {
@@ -76,7 +65,11 @@ export function RouteMenuSheet({
         ...content,
         subtitle: validationError ?? content.subtitle,
         isDisabled: validationError !== undefined,
-        onPress: () => runTask(() => applyTransform(transform)),
+        onPress: () =>
+          saveAndClose(
+            () => dispatch(insertDerivedRoute(record, transform)),
+            replaceWithRoute,
+          ),
       };
     },
   );

@@ -1,60 +1,57 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../components/common/Button';
 import { LinkButton } from '../components/common/LinkButton';
 import { Sheet } from '../components/sheets/Sheet';
 import { SnapshotSummary } from '../components/walks/SnapshotSummary';
 import { WalkInputs } from '../components/walks/WalkInputs';
-import { formatDate } from '../domain/format/dates';
 import { takeSnapshot } from '../domain/walks/snapshots';
-import { useEditedRow } from '../hooks/forms/useEditedRow';
-import { useFormSheet } from '../hooks/forms/useFormSheet';
+import { useRepeatedSave } from '../hooks/forms/useRepeatedSave';
 import { useWalkForm } from '../hooks/forms/useWalkForm';
 import { useAppDispatch } from '../hooks/storeHooks';
+import { useLastDefined } from '../hooks/useLastDefined';
 import { useRouteRecord } from '../hooks/useRouteRecord';
-import { useToday } from '../hooks/useToday';
 import type { ScreenProps } from '../navigation/routeParams';
 import { getProfileStats } from '../store/memoizedFunctions';
-import { showSuccess } from '../store/toastSlice';
-import { insertWalk, removeWalk, saveWalks } from '../store/walkThunks';
+import { insertWalk, removeWalk, saveWalk } from '../store/walkThunks';
 
 export function WalkEditorSheet({
   route: { params },
 }: ScreenProps<'WalkEditor'>): ReactElement {
   const dispatch = useAppDispatch();
-  const today = useToday();
   const { route, waypoints, walks } = useRouteRecord(params.routeId);
-  const editedWalk = useEditedRow(walks, params.walkId);
+  const editedWalk = useLastDefined(
+    walks.find(({ id }) => id === params.walkId),
+  );
   const form = useWalkForm(editedWalk);
-  const { guard, saveAndClose, saveAndContinue, writeAndClose } = useFormSheet(
+  const [entryCount, setEntryCount] = useState(0);
+  const { submission, saveAndClose, saveAndContinue } = useRepeatedSave(
     form,
     fields =>
-      editedWalk
-        ? saveWalks(route.id, [{ ...editedWalk, ...fields }])
-        : insertWalk(route.id, fields),
-  );
-
-  function saveAndLogAnother(): void {
-    saveAndContinue(() =>
       dispatch(
-        showSuccess(`Walk on ${formatDate(form.draft.date, today)} saved`),
+        editedWalk
+          ? saveWalk(editedWalk, fields)
+          : insertWalk(route.id, fields),
       ),
-    );
-  }
+    () => setEntryCount(entryCount + 1),
+  );
 
   const secondaryAction = editedWalk ? (
     <LinkButton
       label="Delete walk"
       color="danger"
-      onPress={() => writeAndClose(removeWalk(editedWalk))}
+      onPress={() =>
+        submission.saveAndClose(() => dispatch(removeWalk(editedWalk)))
+      }
     />
   ) : (
-    <LinkButton label="Save and log another" onPress={saveAndLogAnother} />
+    <LinkButton label="Save and log another" onPress={saveAndContinue} />
   );
 
   return (
     <Sheet
       title={editedWalk ? 'Edit walk' : 'Log walk'}
-      guard={guard}
+      submission={submission}
+      entryCount={entryCount}
       footer={<Button label="Save" onPress={saveAndClose} />}
       secondaryAction={secondaryAction}
     >
@@ -65,7 +62,9 @@ export function WalkEditorSheet({
       />
       <WalkInputs
         draft={form.draft}
-        errors={form.visibleErrors}
+        errors={
+          submission.rejectionCount > 0 ? form.errors : form.immediateErrors
+        }
         onChange={form.changeDraft}
       />
     </Sheet>

@@ -5,13 +5,16 @@ import { LinkButton } from '../components/common/LinkButton';
 import { Sheet } from '../components/sheets/Sheet';
 import { DraftProfilePreview } from '../components/waypoints/DraftProfilePreview';
 import { WaypointInputs } from '../components/waypoints/WaypointInputs';
+import type { WaypointFields } from '../domain/entities';
 import { createDraftProfile } from '../domain/routes/draftProfile';
 import { announceMessage } from '../hooks/announcements';
-import { useEditedRow } from '../hooks/forms/useEditedRow';
-import { useFormSheet } from '../hooks/forms/useFormSheet';
+import { useRepeatedSave } from '../hooks/forms/useRepeatedSave';
+import { useWaypointForm } from '../hooks/forms/useWaypointForm';
+import { useAppDispatch } from '../hooks/storeHooks';
+import { useLastDefined } from '../hooks/useLastDefined';
+import { useReviewOffer } from '../hooks/useReviewOffer';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import { useScreenLayout } from '../hooks/useScreenLayout';
-import { useWaypointForm } from '../hooks/forms/useWaypointForm';
 import type { ScreenProps } from '../navigation/routeParams';
 import {
   insertWaypoint,
@@ -23,25 +26,34 @@ import { LAYOUT } from '../styles/layout';
 export function WaypointEditorSheet({
   route: { params },
 }: ScreenProps<'WaypointEditor'>): ReactElement {
-  const { waypoints } = useRouteRecord(params.routeId);
-  const editedWaypoint = useEditedRow(waypoints, params.waypointId);
-  const form = useWaypointForm(waypoints, editedWaypoint);
-  const { guard, saveAndClose, saveAndContinue, writeAndClose } = useFormSheet(
-    form,
-    fields =>
-      editedWaypoint
-        ? saveWaypoint({ ...editedWaypoint, ...fields })
-        : insertWaypoint(params.routeId, fields),
+  const dispatch = useAppDispatch();
+  const record = useRouteRecord(params.routeId);
+  const { waypoints } = record;
+  const editedWaypoint = useLastDefined(
+    waypoints.find(({ id }) => id === params.waypointId),
   );
+  const form = useWaypointForm(waypoints, editedWaypoint);
   const { isStacked } = useScreenLayout();
   const distanceRef = useRef<TextInput>(null);
+  useReviewOffer(record);
 
-  function saveAndAddNext(): void {
-    saveAndContinue(() => {
-      distanceRef.current?.focus();
+  async function saveFields(fields: WaypointFields): Promise<boolean> {
+    const isCommitted = await dispatch(
+      editedWaypoint
+        ? saveWaypoint(editedWaypoint, fields)
+        : insertWaypoint(params.routeId, fields),
+    );
+    if (isCommitted) {
       announceMessage('Waypoint saved');
-    });
+    }
+    return isCommitted;
   }
+
+  const { submission, saveAndClose, saveAndContinue } = useRepeatedSave(
+    form,
+    saveFields,
+    () => distanceRef.current?.focus(),
+  );
 
   function getActions(): {
     footer: ReactElement;
@@ -54,7 +66,11 @@ export function WaypointEditorSheet({
           <LinkButton
             label="Delete waypoint"
             color="danger"
-            onPress={() => writeAndClose(removeWaypoint(editedWaypoint))}
+            onPress={() =>
+              submission.saveAndClose(() =>
+                dispatch(removeWaypoint(editedWaypoint)),
+              )
+            }
           />
         ),
       };
@@ -71,7 +87,7 @@ export function WaypointEditorSheet({
     const nextButton = (
       <Button
         label="Save and add next"
-        onPress={saveAndAddNext}
+        onPress={saveAndContinue}
         style={[buttonStyle, LAYOUT.shrink]}
       />
     );
@@ -90,7 +106,7 @@ export function WaypointEditorSheet({
   return (
     <Sheet
       title={editedWaypoint ? 'Edit waypoint' : 'Add waypoint'}
-      guard={guard}
+      submission={submission}
       {...getActions()}
     >
       <DraftProfilePreview
@@ -101,9 +117,10 @@ export function WaypointEditorSheet({
       />
       <WaypointInputs
         form={form}
+        errors={(submission.rejectionCount > 0 && form.result.error) || {}}
         distanceRef={distanceRef}
         focusedField={waypoints.length === 0 ? 'height' : 'distance'}
-        onSubmit={editedWaypoint ? saveAndClose : saveAndAddNext}
+        onSubmit={editedWaypoint ? saveAndClose : saveAndContinue}
       />
     </Sheet>
   );

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { Repository } from '../database/Repository';
 import type { LocalDate } from '../domain/entities';
 import type { NumberSeparators } from '../domain/format/numberFormat';
+import type { LogError } from '../domain/LogError';
 import type { AppearanceSetting } from '../domain/settings';
 
 export interface DatabaseService {
@@ -66,4 +67,6 @@ export interface AppServices {
   getFontScale(): number;
   getCurrentTime(): Date;
   createId(): string;
+  /** Receives every caught error. */
+  logError: LogError;
 }

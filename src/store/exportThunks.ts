@@ -14,16 +14,19 @@ export function exportAllData(): AppThunk<Promise<void>> {
   return async (
     dispatch,
     getState,
-    { services: { files, getCurrentTime } },
+    { services: { files, getCurrentTime, logError } },
   ) => {
     const { records, settings } = getState();
     const exportedAt = getCurrentTime();
     const fileName = getExportFileName(exportedAt);
 
-    async function reportFailure(): Promise<void> {
+    async function reportFailure(error: unknown): Promise<void> {
+      logError('exportAllData', error);
       dispatch(showWarning("Couldn't export — try again"));
       // A file that cannot be deleted now expires like any other.
-      await files.deleteExport(fileName).catch(() => undefined);
+      await files
+        .deleteExport(fileName)
+        .catch(deleteError => logError('deleteExport', deleteError));
     }
 
     try {
@@ -32,8 +35,8 @@ export function exportAllData(): AppThunk<Promise<void>> {
         serializeExport({ dataSet: toDataSet(records), settings }, exportedAt),
       );
       files.shareExport(fileName).catch(reportFailure);
-    } catch {
-      await reportFailure();
+    } catch (error) {
+      await reportFailure(error);
     }
   };
 }

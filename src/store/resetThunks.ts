@@ -1,31 +1,37 @@
-import { commitWrite, type WriteThunk } from './commitWrite';
+import type { WriteThunk } from './commitWrite';
 import { deleteExpiredExports } from './exportThunks';
 import { recordsLoaded } from './recordsSlice';
 import { distanceInputUnitChanged } from './sessionSlice';
 import { resetSettings } from './settingsThunks';
 import { showSuccess, showWarning } from './toastSlice';
+import { undoWithdrawn } from './undoSlice';
 
 /** Resolves with whether everything was deleted. Every step can be repeated. */
 export function deleteAllData(): WriteThunk {
-  return async (dispatch, _getState, context) => {
-    if (
-      !(await dispatch(
-        commitWrite(
-          repository => repository.removeAllRows(),
-          recordsLoaded([]),
-        ),
-      ))
-    ) {
+  return async (dispatch, _getState, { databaseSession, services }) => {
+    try {
+      await databaseSession.runExclusively(async repository => {
+        await repository.removeAllRows();
+        dispatch(recordsLoaded([]));
+        dispatch(undoWithdrawn());
+      });
+    } catch (error) {
+      services.logError('removeAllRows', error);
+      dispatch(showWarning("Couldn't delete your data — try again"));
       return false;
     }
     dispatch(distanceInputUnitChanged(false));
     const results = await Promise.allSettled([
       dispatch(resetSettings()),
       dispatch(deleteExpiredExports()),
-      context.services.database.deleteArchivedDatabases(),
-      context.repository?.vacuum(),
+      services.database.deleteArchivedDatabases(),
+      databaseSession.runExclusively(repository => repository.vacuum()),
     ]);
-    const isComplete = results.every(({ status }) => status === 'fulfilled');
+    const failures = results.filter(result => result.status === 'rejected');
+    failures.forEach(({ reason }) =>
+      services.logError('deleteAllData', reason),
+    );
+    const isComplete = failures.length === 0;
     dispatch(
       isComplete
         ? showSuccess('All data deleted')

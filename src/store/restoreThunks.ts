@@ -1,15 +1,13 @@
-import type { DataSet } from '../domain/entities';
 import { parseExport } from '../domain/export/exportFile';
-import { MAX_EXPORT_MEGABYTES } from '../domain/limits';
 import { planRestore } from '../domain/export/restorePlan';
+import { MAX_EXPORT_MEGABYTES } from '../domain/limits';
 import type { Result } from '../domain/Result';
-import { groupByRoute, toDataSet } from '../domain/routeRecord';
 import { commitWrite, type WriteThunk } from './commitWrite';
-import { recordsLoaded } from './recordsSlice';
 import { restoreFileRead, type RestorePreview } from './restoreSlice';
 import { saveSettings } from './settingsThunks';
 import type { AppThunk, RootState } from './store';
-import { showSuccess, showWarning, toastDismissed } from './toastSlice';
+import { showSuccess, showWarning } from './toastSlice';
+import { undoWithdrawn } from './undoSlice';
 
 const MAX_EXPORT_BYTES = MAX_EXPORT_MEGABYTES * 1024 * 1024;
 
@@ -41,7 +39,10 @@ export function pickRestoreFile(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
     const selection = await services.files
       .pickTextFile(MAX_EXPORT_BYTES)
-      .catch(() => null);
+      .catch(error => {
+        services.logError('pickRestoreFile', error);
+        return null;
+      });
     if (selection === null) {
       const error =
         "The file couldn't be read. It may be empty, or not on this phone yet.";
@@ -54,7 +55,7 @@ export function pickRestoreFile(): AppThunk<Promise<boolean>> {
       return false;
     }
     // An Undo that is still on offer would outdate the preview.
-    dispatch(toastDismissed());
+    dispatch(undoWithdrawn());
     const preview =
       selection.status === 'tooLarge'
         ? {
@@ -66,29 +67,13 @@ export function pickRestoreFile(): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Reads the store after the commit, so that it includes every write that was queued earlier. */
-function mergeAdditions(additions: DataSet): AppThunk {
-  return (dispatch, getState) => {
-    const stored = toDataSet(getState().records);
-    const records = groupByRoute({
-      routes: [...stored.routes, ...additions.routes],
-      waypoints: [...stored.waypoints, ...additions.waypoints],
-      walks: [...stored.walks, ...additions.walks],
-    });
-    dispatch(recordsLoaded(records));
-  };
-}
-
 export function applyRestore({
   additions,
   settings,
 }: RestorePreview): WriteThunk {
   return async dispatch => {
     const isCommitted = await dispatch(
-      commitWrite(
-        repository => repository.insertDataSet(additions),
-        mergeAdditions(additions),
-      ),
+      commitWrite('applyRestore', () => ({ value: { added: additions } })),
     );
     if (isCommitted) {
       const areSettingsSaved = await dispatch(saveSettings(settings ?? {}));

@@ -1,44 +1,44 @@
-import type { Route, RouteFields, WaypointFields } from '../domain/entities';
+import { shallowEqual } from 'react-redux';
+import type { RouteFields, WaypointFields } from '../domain/entities';
+import { toDataSet, type RouteRecord } from '../domain/routeRecord';
 import {
   deriveRouteName,
   deriveWaypoints,
   type RouteTransform,
 } from '../domain/routes/routeTransforms';
-import type { RouteRecord } from '../domain/routeRecord';
-import { commitWrite, type WriteThunk } from './commitWrite';
-import { recordAdded, routeRemoved, routeSaved } from './recordsSlice';
+import { commitRouteWrite, commitWrite, type WriteThunk } from './commitWrite';
 import type { AppThunk } from './store';
+import { createWaypoints } from './waypointThunks';
 
-/** Resolves with the new route's id, or `null` when the write fails. */
-type InsertRouteThunk = AppThunk<Promise<string | null>>;
+/** Resolves with the new route's id, or with `false` when the write fails. */
+type InsertRouteThunk = AppThunk<Promise<string | false>>;
 
 export function insertRoute(
   fields: RouteFields,
   waypointFields: readonly WaypointFields[] = [],
+  message?: string,
 ): InsertRouteThunk {
   return async (dispatch, _getState, { services }) => {
-    const createdAt = services.getCurrentTime().toISOString();
-    const route = {
-      id: services.createId(),
-      ...fields,
-      createdAt,
-      updatedAt: createdAt,
-    };
-    const waypoints = waypointFields.map(({ distanceM, heightM, label }) => ({
-      id: services.createId(),
-      routeId: route.id,
-      distanceM,
-      heightM,
-      label,
-      createdAt,
-    }));
+    const id = services.createId();
     const isCommitted = await dispatch(
-      commitWrite(
-        repository => repository.insertDataSet({ routes: [route], waypoints }),
-        recordAdded({ route, waypoints, walks: [] }),
-      ),
+      commitWrite('insertRoute', context => ({
+        value: {
+          added: {
+            routes: [
+              {
+                id,
+                ...fields,
+                createdAt: context.timestamp,
+                updatedAt: context.timestamp,
+              },
+            ],
+            waypoints: createWaypoints(id, waypointFields, context),
+          },
+          message,
+        },
+      })),
     );
-    return isCommitted ? route.id : null;
+    return isCommitted && id;
   };
 }
 
@@ -49,25 +49,29 @@ export function insertDerivedRoute(
   return insertRoute(
     { name: deriveRouteName(route.name, transform), notes: route.notes },
     deriveWaypoints(waypoints, transform),
+    'New route created',
   );
 }
 
-export function saveRoute(storedRoute: Route, fields: RouteFields): WriteThunk {
-  return (dispatch, _getState, { services }) => {
-    const route = {
-      ...storedRoute,
-      ...fields,
-      updatedAt: services.getCurrentTime().toISOString(),
+export function saveRoute(
+  routeId: string,
+  fields: Partial<RouteFields>,
+): WriteThunk {
+  return commitRouteWrite('saveRoute', routeId, ({ route }, { timestamp }) => {
+    const editedRoute = { ...route, ...fields };
+    return {
+      value: shallowEqual(editedRoute, route)
+        ? {}
+        : {
+            removed: { routes: [route] },
+            added: { routes: [{ ...editedRoute, updatedAt: timestamp }] },
+          },
     };
-    return dispatch(
-      commitWrite(repository => repository.saveRoute(route), routeSaved(route)),
-    );
-  };
+  });
 }
 
 export function removeRoute(routeId: string): WriteThunk {
-  return commitWrite(
-    repository => repository.removeRoute(routeId),
-    routeRemoved(routeId),
-  );
+  return commitRouteWrite('removeRoute', routeId, record => ({
+    value: { removed: toDataSet([record]), isUndoable: true },
+  }));
 }

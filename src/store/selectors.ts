@@ -1,5 +1,6 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import type { RouteRecord } from '../domain/routeRecord';
+import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { findRecord, type RouteRecord } from '../domain/routeRecord';
 import { sortRoutes } from '../domain/routes/routeOrder';
 import { computeTotals } from '../domain/walks/totals';
 import { getNameCollator } from './memoizedFunctions';
@@ -17,18 +18,7 @@ export function selectRouteRecord(
   state: RootState,
   routeId: string,
 ): RouteRecord | undefined {
-  return state.records.find(record => record.route.id === routeId);
-}
-
-export function requireRouteRecord(
-  state: RootState,
-  routeId: string,
-): RouteRecord {
-  const record = selectRouteRecord(state, routeId);
-  if (record === undefined) {
-    throw new Error(`No route has id ${routeId}`);
-  }
-  return record;
+  return findRecord(state.records, routeId);
 }
 
 export const selectSortedRecords = createSelector(
@@ -41,24 +31,30 @@ export const selectSortedRecords = createSelector(
     sortRoutes(records, routeSort, getNameCollator(languageTag)),
 );
 
-function haveSameRoutesAndWalks(
-  first: readonly RouteRecord[],
-  second: readonly RouteRecord[],
-): boolean {
-  return (
-    first.length === second.length &&
-    first.every(
-      ({ route, walks }, index) =>
-        route === second[index].route && walks === second[index].walks,
-    )
-  );
-}
+/** Keeps the previous array while its items are the same, so that saving a waypoint changes neither list. */
+const SAME_ITEMS = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
 
-/** Totals read no waypoint, so saving one does not recompute them. */
-export const selectTotals = createSelector([selectRecords], computeTotals, {
-  memoize: lruMemoize,
-  memoizeOptions: haveSameRoutesAndWalks,
-});
+export const selectRoutes = createSelector(
+  [selectRecords],
+  records => records.map(record => record.route),
+  SAME_ITEMS,
+);
+
+const selectWalkLists = createSelector(
+  [selectRecords],
+  records => records.map(record => record.walks),
+  SAME_ITEMS,
+);
+
+const selectWalkedRoutes = createSelector(
+  [selectRoutes, selectWalkLists],
+  (routes, walkLists) =>
+    routes
+      .map((route, index) => ({ route, walks: walkLists[index] }))
+      .filter(({ walks }) => walks.length > 0),
+);
+
+export const selectTotals = createSelector([selectWalkedRoutes], computeTotals);
 
 export function selectWalkCount(state: RootState): number {
   return state.records.reduce(

@@ -4,22 +4,24 @@ import {
   SETTING_KEYS,
   type Settings,
 } from '../domain/settings';
-import { WRITE_FAILURE_MESSAGE, type WriteThunk } from './commitWrite';
+import type { WriteThunk } from './commitWrite';
 import { settingsLoaded } from './sessionSlice';
 import { settingsChanged } from './settingsSlice';
 import type { AppThunk } from './store';
-import { showWarning } from './toastSlice';
+import { showWriteFailure } from './toastSlice';
 
 export function loadSettings(): AppThunk<Promise<void>> {
   return async (
     dispatch,
     _getState,
-    { services: { settingsStorage, locale } },
+    { services: { settingsStorage, locale, logError } },
   ) => {
     const entries = await Promise.all(
       SETTING_KEYS.map(async key => [
         key,
-        await settingsStorage.getItem(key).catch(() => null),
+        await settingsStorage
+          .getItem(key)
+          .catch(error => logError('loadSettings', error)),
       ]),
     );
     dispatch(
@@ -42,8 +44,9 @@ export function saveSettings(changes: Partial<Settings>): WriteThunk {
         dispatch(settingsChanged({ [key]: value }));
       }
       return true;
-    } catch {
-      dispatch(showWarning(WRITE_FAILURE_MESSAGE));
+    } catch (error) {
+      services.logError('saveSettings', error);
+      dispatch(showWriteFailure());
       return false;
     }
   };

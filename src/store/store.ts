@@ -6,13 +6,14 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import type { Repository } from '../database/Repository';
 import type { AppServices } from '../services/AppServices';
+import { createDatabaseSession, type DatabaseSession } from './databaseSession';
 import { recordsSlice } from './recordsSlice';
 import { restoreSlice } from './restoreSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { toastSlice } from './toastSlice';
+import { undoSlice } from './undoSlice';
 
 const reducer = combineSlices(
   recordsSlice,
@@ -20,12 +21,12 @@ const reducer = combineSlices(
   sessionSlice,
   settingsSlice,
   toastSlice,
+  undoSlice,
 );
 
 export interface ThunkContext {
   services: AppServices;
-  /** `null` until the database has opened. */
-  repository: Repository | null;
+  databaseSession: DatabaseSession;
 }
 
 export type RootState = ReturnType<typeof reducer>;
@@ -39,7 +40,10 @@ export type AppThunk<Result = void> = ThunkAction<
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createAppStore(services: AppServices): AppStore {
-  const context: ThunkContext = { services, repository: null };
+  const context: ThunkContext = {
+    services,
+    databaseSession: createDatabaseSession(services),
+  };
   return configureStore({
     reducer,
     middleware: getDefaultMiddleware =>

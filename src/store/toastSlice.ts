@@ -1,28 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { RouteSnapshot, Walk, Waypoint } from '../domain/entities';
+import { changeCommitted } from './recordsSlice';
 
-export interface SnapshotChange {
-  walkId: string;
-  snapshot: RouteSnapshot;
-}
-
-export type UndoAction = { routeId: string } & (
-  | { type: 'reinsertWaypoint'; waypoint: Waypoint }
-  | { type: 'reinsertWalk'; walk: Walk }
-  | { type: 'revertSnapshots'; changes: readonly SnapshotChange[] }
+/** Opens a screen of one route, and is shown only on that route's screens. */
+export type ToastLink = { routeId: string } & (
+  { type: 'editDistance'; waypointId: string } | { type: 'reviewWalks' }
 );
 
-/** Opens a screen. */
-export type LinkAction =
-  | { type: 'editDistance'; waypoint: Waypoint }
-  | { type: 'reviewWalks'; routeId: string };
-
-export type ToastAction = UndoAction | LinkAction;
-
 export interface Toast {
-  tone: 'success' | 'warning';
+  /** The next write that commits dismisses a `writeFailure`. */
+  kind: 'success' | 'warning' | 'writeFailure';
   message: string;
-  action?: ToastAction;
+  link?: ToastLink;
 }
 
 export const toastSlice = createSlice({
@@ -32,20 +20,31 @@ export const toastSlice = createSlice({
     toastShown: (_state, { payload }: PayloadAction<Toast>) => payload,
     toastDismissed: () => null,
   },
+  extraReducers: builder =>
+    builder.addCase(changeCommitted, toast =>
+      toast?.kind === 'writeFailure' ? null : toast,
+    ),
 });
 
 export const { toastShown, toastDismissed } = toastSlice.actions;
 
 export function showSuccess(
   message: string,
-  action?: ToastAction,
+  link?: ToastLink,
 ): PayloadAction<Toast> {
-  return toastShown({ tone: 'success', message, action });
+  return toastShown({ kind: 'success', message, link });
 }
 
 export function showWarning(
   message: string,
-  action?: ToastAction,
+  link?: ToastLink,
 ): PayloadAction<Toast> {
-  return toastShown({ tone: 'warning', message, action });
+  return toastShown({ kind: 'warning', message, link });
+}
+
+export function showWriteFailure(): PayloadAction<Toast> {
+  return toastShown({
+    kind: 'writeFailure',
+    message: "Couldn't save — try again",
+  });
 }

@@ -1,60 +1,50 @@
-import { MAX_WAYPOINTS_PER_ROUTE } from '../domain/limits';
-import type { Result } from '../domain/Result';
-import type { RouteRecord } from '../domain/routeRecord';
-import type { WriteThunk } from './commitWrite';
-import { selectRouteRecord } from './selectors';
+import { formatCount } from '../domain/format/numberFormat';
+import {
+  DUPLICATE_REASON,
+  planUndo,
+  type UndoPlan,
+} from '../domain/undo/planUndo';
+import { commitWrite } from './commitWrite';
 import type { AppThunk } from './store';
-import { showWarning, toastDismissed, type UndoAction } from './toastSlice';
-import { insertWalkRow, saveWalks } from './walkThunks';
-import { insertWaypointRow } from './waypointThunks';
+import { showWarning, toastDismissed } from './toastSlice';
+import { undoOffered, undoWithdrawn } from './undoSlice';
 
-/** The write that performs `action` on the route as it is now, or the reason why none can. */
-function planUndo(
-  action: UndoAction,
-  record: RouteRecord | undefined,
-): Result<WriteThunk> {
-  if (record === undefined) {
-    return { error: 'the route has been deleted' };
-  }
-  switch (action.type) {
-    case 'reinsertWaypoint':
-      if (
-        record.waypoints.some(
-          ({ distanceM }) => distanceM === action.waypoint.distanceM,
-        )
-      ) {
-        return { error: 'a waypoint already exists at this distance' };
-      }
-      return record.waypoints.length >= MAX_WAYPOINTS_PER_ROUTE
-        ? { error: 'the route has no room for another waypoint' }
-        : { value: insertWaypointRow(action.waypoint, action) };
-    case 'reinsertWalk':
-      return record.walks.some(({ id }) => id === action.walk.id)
-        ? { error: 'the walk has already been restored' }
-        : { value: insertWalkRow(action.walk, action) };
-    case 'revertSnapshots': {
-      const snapshots = new Map(
-        action.changes.map(({ walkId, snapshot }) => [walkId, snapshot]),
-      );
-      const walks = record.walks
-        .filter(({ id }) => snapshots.has(id))
-        .map(walk => ({ ...walk, ...snapshots.get(walk.id) }));
-      return { value: saveWalks(action.routeId, walks, action) };
+/** Reverses the change on offer. If the write fails, it is offered again. */
+export function undoChange(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    const offer = getState().undo;
+    if (offer === null) {
+      return;
     }
-  }
-}
-
-export function undoChange(action: UndoAction): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+    dispatch(undoWithdrawn());
     dispatch(toastDismissed());
-    const { value: write, error } = planUndo(
-      action,
-      selectRouteRecord(getState(), action.routeId),
+
+    let plan: UndoPlan | undefined;
+    const isCommitted = await dispatch(
+      commitWrite('undoChange', ({ records, formatter }) => {
+        const { value, error } = planUndo(
+          offer,
+          records,
+          formatter.distanceUnit,
+        );
+        plan = value;
+        return error === undefined
+          ? { value }
+          : { error: `Can't undo: ${error}` };
+      }),
     );
-    if (error === undefined) {
-      await dispatch(write);
-    } else {
-      dispatch(showWarning(`Can't undo: ${error}`));
+
+    if (plan !== undefined && !isCommitted) {
+      dispatch(undoOffered(offer));
+    } else if (plan !== undefined && plan.omittedCount > 0) {
+      const waypoints = formatCount(
+        plan.omittedCount,
+        'waypoint',
+        services.locale,
+      );
+      dispatch(
+        showWarning(`Undone, except for ${waypoints}: ${DUPLICATE_REASON}`),
+      );
     }
   };
 }

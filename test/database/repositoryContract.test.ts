@@ -90,7 +90,9 @@ describe.each([
       heightM: -167.9448,
     });
 
-    await repository.insertDataSet({ routes: [route], waypoints: [waypoint] });
+    await repository.applyChange({
+      added: { routes: [route], waypoints: [waypoint] },
+    });
 
     expect((await reopenAndLoad()).waypoints).toEqual([waypoint]);
   });
@@ -107,7 +109,7 @@ describe.each([
   ])('the text %j stays text', async text => {
     const namedRoute = buildRoute({ name: text, notes: text });
 
-    await repository.insertDataSet({ routes: [namedRoute] });
+    await repository.applyChange({ added: { routes: [namedRoute] } });
 
     expect((await reopenAndLoad()).routes).toEqual([namedRoute]);
   });
@@ -121,13 +123,13 @@ describe.each([
       walks: Array.from({ length: 181 }, () => buildWalk()),
     };
 
-    await repository.insertDataSet(dataSet);
+    await repository.applyChange({ added: dataSet });
 
     expect(await repository.loadDataSet()).toEqual(dataSet);
   });
 
   describe('with stored rows', () => {
-    beforeEach(() => repository.insertDataSet(STORED));
+    beforeEach(() => repository.applyChange({ added: STORED }));
 
     test('rows persist across a reopen', async () => {
       expect(await reopenAndLoad()).toEqual(STORED);
@@ -180,7 +182,7 @@ describe.each([
       const routes = [buildRoute({ id: 'route-3' }), ...(rows.routes ?? [])];
 
       await expect(
-        repository.insertDataSet({ ...rows, routes }),
+        repository.applyChange({ added: { ...rows, routes } }),
       ).rejects.toThrow(expectedError);
 
       expect(await repository.loadDataSet()).toEqual(STORED);
@@ -189,15 +191,30 @@ describe.each([
     test('two routes can have a waypoint at the same distance', async () => {
       const waypoint = buildWaypoint({ routeId: 'route-2', distanceM: 2000 });
 
-      await repository.insertDataSet({ waypoints: [waypoint] });
+      await repository.applyChange({ added: { waypoints: [waypoint] } });
 
       expect((await reopenAndLoad()).waypoints).toContainEqual(waypoint);
     });
 
-    test("saveRoute keeps the route's waypoints and walks", async () => {
+    test('route names can repeat', async () => {
+      await repository.applyChange({
+        added: { routes: [buildRoute({ id: 'route-3' })] },
+      });
+
+      expect((await reopenAndLoad()).routes.map(({ name }) => name)).toEqual([
+        'Ridge loop',
+        'Glen traverse',
+        'Ridge loop',
+      ]);
+    });
+
+    test('an edited route keeps its waypoints and walks', async () => {
       const renamedRoute = { ...route, name: 'Horseshoe', notes: 'Boggy' };
 
-      await repository.saveRoute(renamedRoute);
+      await repository.applyChange({
+        removed: { routes: [route] },
+        added: { routes: [renamedRoute] },
+      });
 
       expect(await reopenAndLoad()).toEqual({
         ...STORED,
@@ -205,44 +222,47 @@ describe.each([
       });
     });
 
-    test('saveWaypoint overwrites one waypoint', async () => {
-      const edited = { ...waypoints[1], distanceM: 2500, label: 'Summit' };
+    test('a waypoint can take the distance that another leaves', async () => {
+      const moved = waypoints.map(row => ({
+        ...row,
+        distanceM: row.distanceM + 2000,
+      }));
 
-      await repository.saveWaypoint(edited);
+      await repository.applyChange({
+        removed: { waypoints },
+        added: { waypoints: moved },
+      });
 
       expect((await reopenAndLoad()).waypoints).toEqual([
-        waypoints[0],
-        edited,
         otherWaypoint,
+        ...moved,
       ]);
     });
 
-    test("saveWaypoint rejects another waypoint's distance", async () => {
+    test("an edit to another waypoint's distance is rejected", async () => {
       await expect(
-        repository.saveWaypoint({ ...waypoints[1], distanceM: 0 }),
+        repository.applyChange({
+          removed: { waypoints: [waypoints[1]] },
+          added: { waypoints: [{ ...waypoints[1], distanceM: 0 }] },
+        }),
       ).rejects.toThrow(/UNIQUE/);
 
       expect(await repository.loadDataSet()).toEqual(STORED);
     });
 
-    test('saveWalks overwrites each given walk', async () => {
+    test('edited walks replace the stored ones', async () => {
       const edited = walks.map(walk => ({ ...walk, routeAscentM: 280 }));
 
-      await repository.saveWalks(edited);
+      await repository.applyChange({
+        removed: { walks },
+        added: { walks: edited },
+      });
 
-      expect((await reopenAndLoad()).walks).toEqual([...edited, otherWalk]);
+      expect((await reopenAndLoad()).walks).toEqual([otherWalk, ...edited]);
     });
 
-    test('saving an unknown id inserts nothing', async () => {
-      await repository.saveRoute(buildRoute({ id: 'unknown' }));
-      await repository.saveWaypoint(buildWaypoint({ distanceM: 9000 }));
-      await repository.saveWalks([buildWalk()]);
-
-      expect(await repository.loadDataSet()).toEqual(STORED);
-    });
-
-    test("removeRoute cascades to that route's waypoints and walks only", async () => {
-      await repository.removeRoute('route-1');
+    test("removing a route cascades to that route's waypoints and walks only", async () => {
+      await repository.applyChange({ removed: { routes: [route] } });
 
       expect(await reopenAndLoad()).toEqual({
         routes: [otherRoute],
@@ -251,14 +271,14 @@ describe.each([
       });
     });
 
-    test('removeWaypoint removes one waypoint', async () => {
-      await repository.removeWaypoint(otherWaypoint.id);
+    test('removing a waypoint leaves the others', async () => {
+      await repository.applyChange({ removed: { waypoints: [otherWaypoint] } });
 
       expect(await reopenAndLoad()).toEqual({ ...STORED, waypoints });
     });
 
-    test('removeWalk removes one walk', async () => {
-      await repository.removeWalk(otherWalk.id);
+    test('removing a walk leaves the others', async () => {
+      await repository.applyChange({ removed: { walks: [otherWalk] } });
 
       expect(await reopenAndLoad()).toEqual({ ...STORED, walks });
     });
@@ -277,8 +297,8 @@ describe.each([
 
     test('a rejected write does not roll back a concurrent one', async () => {
       const results = await Promise.allSettled([
-        repository.insertDataSet({ routes: [route] }),
-        repository.removeWalk(otherWalk.id),
+        repository.applyChange({ added: { routes: [route] } }),
+        repository.applyChange({ removed: { walks: [otherWalk] } }),
       ]);
 
       expect(results.map(({ status }) => status)).toEqual([

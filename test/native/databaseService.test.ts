@@ -36,7 +36,7 @@ describe('retrying', () => {
 
   async function storeRoute(): Promise<void> {
     const repository = await phone.service.openRepository();
-    await repository.insertDataSet({ routes: [route] });
+    await repository.applyChange({ added: { routes: [route] } });
     await repository.close();
   }
 
@@ -143,7 +143,7 @@ describe.each(['ios', 'android'] as const)('archiving on %s', platform => {
 
   test('an open database is closed and kept', async () => {
     const repository = await phone.service.openRepository();
-    await repository.insertDataSet({ routes: [buildRoute()] });
+    await repository.applyChange({ added: { routes: [buildRoute()] } });
 
     await phone.service.archiveDatabase();
 

@@ -16,6 +16,8 @@ function buildProps(overrides: Partial<DatePickerProps> = {}): DatePickerProps {
   };
 }
 
+jest.mock('../../src/native/logError');
+
 describe('iOS', () => {
   test('shows an inline calendar in the given colours', () => {
     render(<IosDatePicker {...buildProps()} />);

@@ -1,7 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Appearance, Platform } from 'react-native';
 import { AndroidDatePicker } from '../../src/native/AndroidDatePicker';
 import { IosDatePicker } from '../../src/native/IosDatePicker';
 import { createNativeServices } from '../../src/native/nativeServices';
+import { saveSettings } from '../../src/store/settingsThunks';
+import { createAppStore } from '../../src/store/store';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({ errorCodes: {} }));
@@ -51,12 +54,12 @@ test.each([
   expect(createNativeServices().DatePicker).toBe(expectedComponent);
 });
 
-test('settings storage returns what it was given', async () => {
-  const { settingsStorage } = createNativeServices();
+test('a changed setting is written to AsyncStorage under its own key', async () => {
+  await createAppStore(createNativeServices()).dispatch(
+    saveSettings({ units: 'imperial' }),
+  );
 
-  await settingsStorage.setItem('units', 'imperial');
-
-  expect(await settingsStorage.getItem('units')).toBe('imperial');
+  expect(AsyncStorage.setItem).toHaveBeenCalledWith('units', 'imperial');
 });
 
 test.each([

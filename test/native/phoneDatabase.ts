@@ -13,6 +13,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => require('./fakeFileSystem'));
 export interface PhoneDatabase {
   service: DatabaseService;
   sqlite: FakeSqliteModule;
+  logError: jest.Mock;
   directory: string;
   writeFile(fileName: string, content: string | Uint8Array): void;
 }
@@ -49,7 +50,8 @@ export function setUpPhoneDatabase(
       ({ name, dblocation }) => `${getDirectory(dblocation)}/${name}`,
     );
     NativeModules.SQLite = phone.sqlite.nativeModule;
-    phone.service = createDatabaseService();
+    phone.logError = jest.fn();
+    phone.service = createDatabaseService(phone.logError);
     phone.directory = getDirectory('libs');
   });
 

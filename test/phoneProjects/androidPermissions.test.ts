@@ -14,9 +14,7 @@ function readPermissions(
   const elements = findCaptures(readText(path), /<uses-permission([^>]*)>/g);
   const listNames = (isRemoved: boolean) =>
     elements
-      .filter(
-        element => element.includes('transforms:node="remove"') === isRemoved,
-      )
+      .filter(element => element.includes('tools:node="remove"') === isRemoved)
       .flatMap(element => findCaptures(element, /android:name="([^"]+)"/g));
   return { requested: listNames(false), removed: listNames(true) };
 }

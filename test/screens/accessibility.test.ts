@@ -151,7 +151,7 @@ describe('announcements', () => {
 
     await pressButton('Delete waypoint');
 
-    expect(getAnnouncements()).toEqual(['Waypoint deleted']);
+    expect(getAnnouncements()).toEqual(['Waypoint at 2.00\u00a0km deleted']);
   });
 
   test('a save that keeps the sheet open', async () => {

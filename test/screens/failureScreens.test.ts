@@ -7,21 +7,21 @@ import {
   queryButton,
   queryHeading,
 } from '../support/screenQueries';
-import { createScreenServices } from '../support/screenServices';
+import { createFakeServices } from '../support/fakeServices';
 import { enterText, pressButton } from '../support/userActions';
 import { buildRidgeLoop, openRoute } from '../support/userFlows';
 
 const OPEN_FAILURE = "Couldn't open your routes";
 
 async function renderFailedOpen() {
-  const services = createScreenServices(buildRidgeLoop());
+  const services = createFakeServices(buildRidgeLoop());
   services.database.failures.open = true;
   await launchApp(services);
   return services;
 }
 
 async function renderWithOpenResult(openRepository) {
-  const services = createScreenServices();
+  const services = createFakeServices();
   services.database.openRepository = openRepository;
   await launchApp(services);
 }
@@ -114,8 +114,9 @@ describe('a render error', () => {
   const renderError = new Error('The date picker failed to render');
 
   async function causeRenderError() {
+    const services = createFakeServices(buildRidgeLoop());
     await launchApp({
-      ...createScreenServices(buildRidgeLoop()),
+      ...services,
       DatePicker: () => {
         throw renderError;
       },
@@ -128,7 +129,14 @@ describe('a render error', () => {
     const loggedCalls = consoleError.mock.calls;
     consoleError.mockRestore();
     expect(loggedCalls).toEqual([expect.arrayContaining([renderError])]);
+    return services;
   }
+
+  test('is logged', async () => {
+    const { logError } = await causeRenderError();
+
+    expect(logError.mock.calls).toEqual([['render', renderError]]);
+  });
 
   test('shows the error screen', async () => {
     await causeRenderError();

@@ -1,6 +1,6 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 import {
   getAlerts,
   getFieldValue,
@@ -83,7 +83,9 @@ describe.each([
     await pressTwice('Save');
 
     expect(database.getDataSet()[table]).toHaveLength(1);
-    expect(getAlerts()).toEqual([]);
+    expect(getAlerts()).toEqual(
+      table === 'walks' ? ['Walk on 15 Apr saved'] : [],
+    );
   });
 
   test('Close asks before it discards typing', async () => {
@@ -116,6 +118,38 @@ test('a double tap on Save and add next writes one row', async () => {
   expect(getAlerts()).toEqual([]);
 });
 
+describe('while the write of Save and add next is pending', () => {
+  async function typeDuringWrite() {
+    const { database } = await typeWaypoint();
+    const resumeWrites = database.suspendWrites();
+    await pressButton('Save and add next');
+    await enterText('Distance from start', '3');
+    return { database, resumeWrites };
+  }
+
+  test('typing is kept', async () => {
+    const { resumeWrites } = await typeDuringWrite();
+
+    resumeWrites();
+    await advanceTime();
+
+    expect(getFieldValue('Distance from start')).toBe('3');
+  });
+
+  test('a failure returns its values, and the later typing follows them', async () => {
+    const { database, resumeWrites } = await typeDuringWrite();
+    database.failures.write = true;
+    resumeWrites();
+    await advanceTime();
+    expect(getFieldValue('Distance from start')).toBe('2');
+    database.failures.write = false;
+
+    await pressButton('Save and add next');
+
+    expect(getFieldValue('Distance from start')).toBe('3');
+  });
+});
+
 describe('closing', () => {
   test('an untouched sheet closes without asking', async () => {
     await renderEmptyRoute();
@@ -126,13 +160,18 @@ describe('closing', () => {
     expect(queryHeading('Ridge loop')).toBeOnTheScreen();
   });
 
-  test('a double tap on Close leaves only the sheet', async () => {
+  test('a second tap on Close before the sheet has unmounted leaves only the sheet', async () => {
     await renderEmptyRoute();
     await pressButton('Add waypoint');
+    const closeButton = screen.getByRole('button', { name: 'Close' });
 
-    await pressTwice('Close');
+    await act(async () => {
+      fireEvent.press(closeButton);
+      fireEvent.press(closeButton);
+    });
 
     expect(queryHeading('Ridge loop')).toBeOnTheScreen();
+    expect(queryHeading('Routes')).toBeNull();
   });
 
   test.each([

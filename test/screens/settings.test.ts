@@ -11,7 +11,7 @@ import {
   queryButton,
   queryHeading,
 } from '../support/screenQueries';
-import { AMERICAN_LOCALE, GERMAN_LOCALE } from '../support/screenServices';
+import { AMERICAN_LOCALE, GERMAN_LOCALE } from '../support/fakeServices';
 import {
   enterText,
   openTab,
@@ -205,6 +205,6 @@ describe('Delete all data', () => {
     await pressButton('Delete everything');
 
     expect(queryHeading('Delete all data?')).toBeOnTheScreen();
-    expect(getAlerts()).toEqual(["Couldn't save — try again"]);
+    expect(getAlerts()).toEqual(["Couldn't delete your data — try again"]);
   });
 });

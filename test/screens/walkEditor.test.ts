@@ -5,6 +5,7 @@ import {
   getFieldValue,
   getSelectedOption,
   getTexts,
+  queryButton,
   queryHeading,
 } from '../support/screenQueries';
 import {
@@ -121,6 +122,17 @@ describe('the date', () => {
     await pressButton('Previous day');
 
     expect(getDateText()).toBe('Tue 14 Apr');
+  });
+
+  test('after midnight, Next day reaches the new today', async () => {
+    const { getCurrentTime } = await renderRouteDetail();
+    await pressButton('Log walk');
+    getCurrentTime.mockReturnValue(new Date(2026, 3, 16, 0, 5));
+
+    await pressButton('Next day');
+
+    expect(queryButton('Date, Today, 16 Apr')).toBeOnTheScreen();
+    expect(getAlerts()).toEqual([]);
   });
 
   test('the picker stops at today', async () => {

@@ -114,6 +114,17 @@ describe('the km | m switch', () => {
     expect(getFieldValue(DISTANCE)).toBe('2000');
   });
 
+  test('converts a prefilled distance that was typed over and restored', async () => {
+    await renderRouteDetail();
+    await pressButton(/^2 kilometres/);
+    await enterText('Distance from start', '25');
+    await enterText('Distance from start', '2');
+
+    await pressButton('km, switch to metres');
+
+    expect(getFieldValue('Distance from start')).toBe('2000');
+  });
+
   test('leaves typed text as it is', async () => {
     const { database } = await openNewWaypoint();
     await fillWaypoint('2000', '400');

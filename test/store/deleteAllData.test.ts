@@ -23,7 +23,7 @@ test('the state is that of a fresh install, with a confirmation', async () => {
 
   expect(getState()).toEqual({
     ...freshInstall.getState(),
-    toast: { tone: 'success', message: 'All data deleted' },
+    toast: { kind: 'success', message: 'All data deleted' },
   });
 });
 

@@ -81,7 +81,7 @@ test.each(['writeExport', 'shareExport'] as const)(
     await store.dispatch(exportAllData());
 
     expect(store.getState().toast).toEqual({
-      tone: 'warning',
+      kind: 'warning',
       message: "Couldn't export — try again",
     });
     expect(listCachedFileNames()).toEqual([]);

@@ -97,7 +97,7 @@ describe('picking a file', () => {
 
     await pickFile(store, VERSION_1_EXPORT);
 
-    expect(store.getState().toast).toBeNull();
+    expect(store.getState().undo).toBeNull();
   });
 });
 
@@ -174,7 +174,7 @@ describe('rows that are already on the phone', () => {
 
     expect(store.database.getDataSet().waypoints.map(({ id }) => id)).toEqual([
       'waypoint-1',
-      'id-1',
+      'created-000001',
       'waypoint-2',
       'waypoint-3',
     ]);

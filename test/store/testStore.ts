@@ -1,9 +1,12 @@
 import type { DataSet } from '../../src/domain/entities';
-import type { AppServices, CachedExport } from '../../src/services/AppServices';
 import { startApp } from '../../src/store/startupThunks';
 import { createAppStore } from '../../src/store/store';
 import { buildRoute, buildWalk, buildWaypoints } from '../support/factories';
-import { createInMemoryDatabase } from '../support/inMemoryRepository';
+import {
+  AMERICAN_LOCALE,
+  BRITISH_LOCALE,
+  createFakeServices,
+} from '../support/fakeServices';
 
 export const CURRENT_TIME = new Date(2026, 9, 18, 9, 30);
 export const EMPTY_DATA_SET = { routes: [], waypoints: [], walks: [] };
@@ -27,50 +30,14 @@ export function createTestStore({
   settings = {},
   usesMetricSystem = true,
 }: TestStoreOptions = {}) {
-  const database = createInMemoryDatabase(dataSet);
-  const storedSettings = new Map(Object.entries(settings));
-  const cachedExports = new Map<string, CachedExport & { text: string }>();
-  let idCount = 0;
-
-  const services: AppServices = {
-    database,
-    settingsStorage: {
-      getItem: async key => storedSettings.get(key) ?? null,
-      async setItem(key, value) {
-        storedSettings.set(key, value);
-      },
-      async removeItem(key) {
-        storedSettings.delete(key);
-      },
-    },
-    files: {
-      async writeExport(fileName, text) {
-        cachedExports.set(fileName, {
-          fileName,
-          text,
-          modifiedAt: CURRENT_TIME,
-        });
-      },
-      shareExport: async () => undefined,
-      async deleteExport(fileName) {
-        cachedExports.delete(fileName);
-      },
-      listExports: async () => Array.from(cachedExports.values()),
-      pickTextFile: async () => ({ status: 'cancelled' }),
-    },
-    DatePicker: () => null,
-    locale: {
-      languageTag: 'en-GB',
-      decimalSeparator: '.',
-      groupingSeparator: ',',
-      usesMetricSystem,
-    },
-    applyAppearance: () => undefined,
-    getFontScale: () => 1,
-    getCurrentTime: () => CURRENT_TIME,
-    createId: () => `id-${++idCount}`,
-  };
+  const services = createFakeServices({
+    ...dataSet,
+    settings,
+    locale: usesMetricSystem ? BRITISH_LOCALE : AMERICAN_LOCALE,
+    currentTime: CURRENT_TIME,
+  });
   const { dispatch, getState } = createAppStore(services);
+  const { database, storedSettings, cachedExports } = services;
   return {
     dispatch,
     getState,

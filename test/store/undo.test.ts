@@ -1,52 +1,54 @@
 import { groupByRoute } from '../../src/domain/routeRecord';
+import { deleteAllData } from '../../src/store/resetThunks';
 import { removeRoute } from '../../src/store/routeThunks';
-import type { UndoAction } from '../../src/store/toastSlice';
 import { undoChange } from '../../src/store/undoThunks';
 import {
   removeWalk,
   retakeSnapshots,
-  saveWalks,
+  saveWalk,
 } from '../../src/store/walkThunks';
 import { insertWaypoint, removeWaypoint } from '../../src/store/waypointThunks';
 import { buildWalk, buildWaypoint } from '../support/factories';
-import {
-  getRows,
-  RIDGE_LOOP,
-  startTestStore,
-  type TestStore,
-} from './testStore';
+import { RIDGE_LOOP, startTestStore, type TestStore } from './testStore';
 
 const ROUTE_ID = RIDGE_LOOP.routes[0].id;
 const WAYPOINT = RIDGE_LOOP.waypoints[1];
 const OUTDATED_WALK = buildWalk({ routeAscentM: 5800 });
 const DATA_SET = { ...RIDGE_LOOP, walks: [OUTDATED_WALK] };
+const REVIEW = retakeSnapshots(ROUTE_ID, new Set([OUTDATED_WALK.id]));
 
-function getOfferedUndo({ getState }: TestStore) {
-  return getState().toast?.action as UndoAction;
+function addWaypointAt(distanceM: number) {
+  return insertWaypoint(ROUTE_ID, { distanceM, heightM: 1, label: null });
+}
+
+async function runWrites(writes, dataSet = DATA_SET) {
+  const store = await startTestStore({ dataSet });
+  for (const write of writes) {
+    await store.dispatch(write);
+  }
+  return store;
+}
+
+function getDistancesM({ getState }: TestStore) {
+  return getState().records[0].waypoints.map(({ distanceM }) => distanceM);
 }
 
 describe.each([
-  ['Waypoint deleted', removeWaypoint(WAYPOINT)],
-  ['Walk deleted', removeWalk(OUTDATED_WALK)],
-  ['Walk updated', retakeSnapshots(ROUTE_ID, [OUTDATED_WALK])],
-])('after "%s"', (message, write) => {
-  let store: TestStore;
-
-  beforeEach(async () => {
-    store = await startTestStore({ dataSet: DATA_SET });
-    await store.dispatch(write);
-  });
-
-  test('a toast offers Undo', () => {
-    expect(store.getState().toast).toMatchObject({
-      tone: 'success',
-      message,
-      action: { routeId: ROUTE_ID },
-    });
-  });
-
-  test('Undo reinserts the identical rows', async () => {
-    await store.dispatch(undoChange(getOfferedUndo(store)));
+  ['deleting a waypoint', [removeWaypoint(WAYPOINT)]],
+  ['deleting a walk', [removeWalk(OUTDATED_WALK)]],
+  ['deleting a route', [removeRoute(ROUTE_ID)]],
+  [
+    'deleting two waypoints',
+    RIDGE_LOOP.waypoints.slice(0, 2).map(removeWaypoint),
+  ],
+  [
+    'deleting a walk and then its route',
+    [removeWalk(OUTDATED_WALK), removeRoute(ROUTE_ID)],
+  ],
+  ['a review', [REVIEW]],
+])('after %s', (_description, writes) => {
+  test('Undo restores the identical rows', async () => {
+    const store = await runWrites([...writes, undoChange()]);
 
     expect(store.getState().records).toEqual(groupByRoute(DATA_SET));
     expect(groupByRoute(store.database.getDataSet())).toEqual(
@@ -54,105 +56,113 @@ describe.each([
     );
   });
 
-  test('Undo dismisses the toast', async () => {
-    await store.dispatch(undoChange(getOfferedUndo(store)));
+  test('Undo is offered only once', async () => {
+    const store = await runWrites([...writes, undoChange()]);
 
-    expect(store.getState().toast).toBeNull();
+    expect(store.getState().undo).toBeNull();
   });
 
-  test('a failed Undo is offered again', async () => {
-    const action = getOfferedUndo(store);
+  test('a failed Undo can be repeated', async () => {
+    const store = await runWrites(writes);
     store.database.failures.write = true;
+    await store.dispatch(undoChange());
+    store.database.failures.write = false;
 
-    await store.dispatch(undoChange(action));
+    await store.dispatch(undoChange());
 
-    expect(store.getState().toast).toEqual({
-      tone: 'warning',
-      message: "Couldn't save — try again",
-      action,
-    });
-  });
-
-  test('Undo is rejected once the route is deleted', async () => {
-    const action = getOfferedUndo(store);
-    await store.dispatch(removeRoute(ROUTE_ID));
-
-    await store.dispatch(undoChange(action));
-
-    expect(store.getState().toast?.message).toBe(
-      "Can't undo: the route has been deleted",
-    );
+    expect(store.getState().records).toEqual(groupByRoute(DATA_SET));
   });
 });
 
-async function expectRejection(
-  store: TestStore,
-  action: UndoAction,
-  message: string,
-) {
-  const rowsBefore = getRows(store);
+test('a failed deletion keeps the Undo of an earlier one', async () => {
+  const store = await runWrites([removeWaypoint(WAYPOINT)]);
+  store.database.failures.write = true;
+  await store.dispatch(removeWalk(OUTDATED_WALK));
+  store.database.failures.write = false;
 
-  await store.dispatch(undoChange(action));
+  await store.dispatch(undoChange());
 
-  expect(store.getState().toast).toEqual({ tone: 'warning', message });
-  expect(getRows(store)).toEqual(rowsBefore);
-}
+  expect(getDistancesM(store)).toEqual([0, 2000, 4000, 6000, 8000]);
+});
 
-test("Undo is rejected when the waypoint's distance is taken", async () => {
-  const store = await startTestStore({ dataSet: DATA_SET });
-  await store.dispatch(removeWaypoint(WAYPOINT));
-  await store.dispatch(
-    insertWaypoint(ROUTE_ID, { distanceM: 2000, heightM: 1, label: null }),
-  );
+test.each([2000, 2000.4])(
+  'Undo of 2,000 m is rejected beside a new waypoint at %d m',
+  async distanceM => {
+    const store = await runWrites([
+      removeWaypoint(WAYPOINT),
+      addWaypointAt(distanceM),
+      undoChange(),
+    ]);
 
-  await expectRejection(
-    store,
-    getOfferedUndo(store),
-    "Can't undo: a waypoint already exists at this distance",
-  );
+    expect(store.getState().toast?.message).toBe(
+      "Can't undo: a waypoint already exists at this distance",
+    );
+    expect(getDistancesM(store)).toEqual([0, distanceM, 4000, 6000, 8000]);
+  },
+);
+
+test('Undo reinserts a near-duplicate that was stored before', async () => {
+  const waypoints = [WAYPOINT, buildWaypoint({ distanceM: 2000.4 })];
+
+  const store = await runWrites([removeWaypoint(WAYPOINT), undoChange()], {
+    ...DATA_SET,
+    waypoints,
+  });
+
+  expect(getDistancesM(store)).toEqual([2000, 2000.4]);
+});
+
+test('a waypoint that cannot be reinserted does not block the other deletions', async () => {
+  const store = await runWrites([
+    removeWaypoint(WAYPOINT),
+    addWaypointAt(2000),
+    removeWalk(OUTDATED_WALK),
+    undoChange(),
+  ]);
+
+  expect(store.getState()).toMatchObject({
+    records: [{ walks: [OUTDATED_WALK] }],
+    toast: {
+      message:
+        'Undone, except for 1 waypoint: a waypoint already exists at this distance',
+    },
+  });
 });
 
 test('Undo is rejected when the route has 10,000 waypoints again', async () => {
   const waypoints = Array.from({ length: 10_000 }, (_, distanceM) =>
     buildWaypoint({ distanceM }),
   );
-  const store = await startTestStore({ dataSet: { ...DATA_SET, waypoints } });
-  await store.dispatch(removeWaypoint(waypoints[0]));
-  await store.dispatch(
-    insertWaypoint(ROUTE_ID, { distanceM: 20_000, heightM: 1, label: null }),
+
+  const store = await runWrites(
+    [removeWaypoint(waypoints[0]), addWaypointAt(20_000), undoChange()],
+    { ...DATA_SET, waypoints },
   );
 
-  await expectRejection(
-    store,
-    getOfferedUndo(store),
+  expect(store.getState().toast?.message).toBe(
     "Can't undo: the route has no room for another waypoint",
   );
 });
 
-test('Undo is rejected when the walk is already reinserted', async () => {
-  const store = await startTestStore({ dataSet: DATA_SET });
-  await store.dispatch(removeWalk(OUTDATED_WALK));
-  const action = getOfferedUndo(store);
-  await store.dispatch(undoChange(action));
-
-  await expectRejection(
-    store,
-    action,
-    "Can't undo: the walk has already been restored",
-  );
-});
-
 test('undoing a review keeps a later edit of the walk', async () => {
-  const store = await startTestStore({ dataSet: DATA_SET });
-  await store.dispatch(retakeSnapshots(ROUTE_ID, [OUTDATED_WALK]));
-  const [updatedWalk] = store.getState().records[0].walks;
-  await store.dispatch(
-    saveWalks(ROUTE_ID, [{ ...updatedWalk, note: 'Windy' }]),
-  );
+  const { date, durationS, weather, weatherNote } = OUTDATED_WALK;
+  const edit = saveWalk(OUTDATED_WALK, {
+    date,
+    durationS,
+    weather,
+    weatherNote,
+    note: 'Windy',
+  });
 
-  await store.dispatch(undoChange(getOfferedUndo(store)));
+  const store = await runWrites([REVIEW, edit, undoChange()]);
 
   expect(store.database.getDataSet().walks).toEqual([
     { ...OUTDATED_WALK, note: 'Windy' },
   ]);
+});
+
+test('Delete all data withdraws Undo', async () => {
+  const store = await runWrites([removeRoute(ROUTE_ID), deleteAllData()]);
+
+  expect(store.getState().undo).toBeNull();
 });

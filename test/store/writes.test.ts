@@ -11,7 +11,7 @@ import {
   insertWalk,
   removeWalk,
   retakeSnapshots,
-  saveWalks,
+  saveWalk,
 } from '../../src/store/walkThunks';
 import {
   insertWaypoint,
@@ -39,6 +39,7 @@ const WALK_FIELDS = {
   weatherNote: null,
   note: null,
 } as const;
+const WAYPOINT_FIELDS = { distanceM: 3000, heightM: 50, label: null };
 const ROUTE_FIELDS = { name: 'Col path', notes: null };
 const OUTDATED_WALK = buildWalk({ routeAscentM: 5800 });
 
@@ -48,18 +49,15 @@ const WRITES: [string, AppThunk<Promise<unknown>>][] = [
     'insertDerivedRoute',
     insertDerivedRoute({ route, waypoints, walks: [walk] }, 'reverse'),
   ],
-  ['saveRoute', saveRoute(route, ROUTE_FIELDS)],
+  ['saveRoute', saveRoute(route.id, ROUTE_FIELDS)],
   ['removeRoute', removeRoute(route.id)],
-  [
-    'insertWaypoint',
-    insertWaypoint(route.id, { distanceM: 3000, heightM: 50, label: null }),
-  ],
-  ['saveWaypoint', saveWaypoint({ ...waypoints[1], distanceM: 9000 })],
+  ['insertWaypoint', insertWaypoint(route.id, WAYPOINT_FIELDS)],
+  ['saveWaypoint', saveWaypoint(waypoints[1], WAYPOINT_FIELDS)],
   ['removeWaypoint', removeWaypoint(waypoints[1])],
   ['insertWalk', insertWalk(route.id, WALK_FIELDS)],
-  ['saveWalks', saveWalks(route.id, [{ ...walk, date: '2025-01-01' }])],
+  ['saveWalk', saveWalk(walk, WALK_FIELDS)],
   ['removeWalk', removeWalk(walk)],
-  ['retakeSnapshots', retakeSnapshots(route.id, [OUTDATED_WALK])],
+  ['retakeSnapshots', retakeSnapshots(route.id, new Set([OUTDATED_WALK.id]))],
 ];
 
 describe.each(WRITES)('%s', (_name, write) => {
@@ -87,13 +85,24 @@ describe.each(WRITES)('%s', (_name, write) => {
     expect(getRows(store)).toEqual(rowsBefore);
   });
 
+  test('logs a failure', async () => {
+    const store = await startTestStore({ dataSet });
+    store.database.failures.write = true;
+
+    await store.dispatch(write);
+
+    expect(store.services.logError.mock.calls).toEqual([
+      [expect.any(String), expect.any(Error)],
+    ]);
+  });
+
   test('reports a failure to the caller and the user', async () => {
     const store = await startTestStore({ dataSet });
     store.database.failures.write = true;
 
     expect(await store.dispatch(write)).toBeFalsy();
     expect(store.getState().toast).toEqual({
-      tone: 'warning',
+      kind: 'writeFailure',
       message: "Couldn't save — try again",
     });
   });
@@ -132,17 +141,14 @@ test('a write keeps the identity of every other route', async () => {
 });
 
 describe('routes', () => {
-  test('names can repeat', async () => {
+  test('renaming without a change writes nothing', async () => {
     const { dispatch, database } = await startTestStore({
       dataSet: RIDGE_LOOP,
     });
 
-    await dispatch(insertRoute({ name: 'Ridge loop', notes: null }));
+    await dispatch(saveRoute(route.id, { name: route.name }));
 
-    expect(database.getDataSet().routes.map(({ name }) => name)).toEqual([
-      'Ridge loop',
-      'Ridge loop',
-    ]);
+    expect(database.getDataSet().routes).toEqual([route]);
   });
 
   test('renaming sets updatedAt and keeps createdAt', async () => {
@@ -150,7 +156,7 @@ describe('routes', () => {
       dataSet: RIDGE_LOOP,
     });
 
-    await dispatch(saveRoute(route, ROUTE_FIELDS));
+    await dispatch(saveRoute(route.id, ROUTE_FIELDS));
 
     expect(database.getDataSet().routes).toEqual([
       { ...route, name: 'Col path', updatedAt: CURRENT_TIME.toISOString() },
@@ -218,7 +224,7 @@ describe('snapshots', () => {
       dataSet: { ...RIDGE_LOOP, walks: [OUTDATED_WALK] },
     });
 
-    await dispatch(saveWalks(route.id, [{ ...OUTDATED_WALK, ...WALK_FIELDS }]));
+    await dispatch(saveWalk(OUTDATED_WALK, WALK_FIELDS));
 
     expect(database.getDataSet().walks).toMatchObject([
       { durationS: 6900, routeAscentM: 5800 },
@@ -231,10 +237,96 @@ describe('snapshots', () => {
       dataSet: { ...RIDGE_LOOP, walks },
     });
 
-    await dispatch(retakeSnapshots(route.id, [OUTDATED_WALK]));
+    await dispatch(retakeSnapshots(route.id, new Set([OUTDATED_WALK.id])));
 
-    expect(database.getDataSet().walks.map(row => row.routeAscentM)).toEqual([
-      580, 5800,
+    expect(database.getDataSet().walks).toEqual([
+      walks[1],
+      { ...OUTDATED_WALK, routeAscentM: 580 },
     ]);
+  });
+});
+
+describe('a write that is dispatched while another is pending', () => {
+  async function runTogether(...writes: AppThunk<Promise<unknown>>[]) {
+    const store = await startTestStore({
+      dataSet: { ...RIDGE_LOOP, walks: [OUTDATED_WALK] },
+    });
+    await Promise.all(writes.map(write => store.dispatch(write)));
+    return store.getState();
+  }
+
+  test('does not save a deleted waypoint', async () => {
+    const { records, toast } = await runTogether(
+      removeWaypoint(waypoints[1]),
+      saveWaypoint(waypoints[1], WAYPOINT_FIELDS),
+    );
+
+    expect(records[0].waypoints).toHaveLength(4);
+    expect(toast?.message).toBe('This waypoint has been deleted');
+  });
+
+  test('does not save a deleted walk', async () => {
+    const { records, toast } = await runTogether(
+      removeWalk(OUTDATED_WALK),
+      saveWalk(OUTDATED_WALK, WALK_FIELDS),
+    );
+
+    expect(records[0].walks).toEqual([]);
+    expect(toast?.message).toBe('This walk has been deleted');
+  });
+
+  test('keeps both a review and an edit of the walk', async () => {
+    const { records } = await runTogether(
+      retakeSnapshots(route.id, new Set([OUTDATED_WALK.id])),
+      saveWalk(OUTDATED_WALK, WALK_FIELDS),
+    );
+
+    expect(records[0].walks).toMatchObject([
+      { routeAscentM: 580, weather: 'fog' },
+    ]);
+  });
+
+  test('takes its snapshots from the changed route', async () => {
+    const { records } = await runTogether(
+      removeWaypoint(waypoints[4]),
+      insertWalk(route.id, WALK_FIELDS),
+    );
+
+    expect(records[0].walks[0].routeLengthM).toBe(6000);
+  });
+
+  test('does not duplicate a distance', async () => {
+    const { toast } = await runTogether(
+      insertWaypoint(route.id, WAYPOINT_FIELDS),
+      insertWaypoint(route.id, { ...WAYPOINT_FIELDS, distanceM: 3000.4 }),
+    );
+
+    expect(toast?.message).toBe('A waypoint already exists at this distance');
+  });
+});
+
+describe('totals', () => {
+  test('have the new name of a renamed route', async () => {
+    const { dispatch, getState } = await startTestStore({
+      dataSet: RIDGE_LOOP,
+    });
+    selectTotals(getState());
+
+    await dispatch(saveRoute(route.id, ROUTE_FIELDS));
+
+    expect(selectTotals(getState())?.distanceByRoute[0].route.name).toBe(
+      'Col path',
+    );
+  });
+
+  test('are not recomputed when a waypoint is saved', async () => {
+    const { dispatch, getState } = await startTestStore({
+      dataSet: RIDGE_LOOP,
+    });
+    const totals = selectTotals(getState());
+
+    await dispatch(insertWaypoint(route.id, WAYPOINT_FIELDS));
+
+    expect(selectTotals(getState())).toBe(totals);
   });
 });

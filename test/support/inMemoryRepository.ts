@@ -1,10 +1,13 @@
 import type { Repository } from '../../src/database/Repository';
+import type { DataChange } from '../../src/domain/dataChange';
 import type { DataSet } from '../../src/domain/entities';
 import type { DatabaseService } from '../../src/services/AppServices';
 
 export interface InMemoryDatabase extends DatabaseService {
   /** While a flag is true, every operation of that kind rejects and changes nothing. */
   failures: { open: boolean; write: boolean };
+  /** Holds every write until the returned function is called. */
+  suspendWrites(): () => void;
   getDataSet(): DataSet;
   /** What each `archiveDatabase` call archived, oldest first. */
   getArchivedDataSets(): DataSet[];
@@ -47,15 +50,44 @@ function assertConstraints(dataSet: DataSet): void {
 
 function replaceRows<Row extends { id: string }>(
   rows: readonly Row[],
-  replacements: readonly Row[],
+  removed: readonly Row[] = [],
+  added: readonly Row[] = [],
 ): Row[] {
-  const replacementsById = new Map(replacements.map(row => [row.id, row]));
-  return rows.map(row => replacementsById.get(row.id) ?? row);
+  const removedIds = new Set(removed.map(row => row.id));
+  return [...rows.filter(row => !removedIds.has(row.id)), ...added];
+}
+
+/** An edited route keeps its position, and a deleted one takes its rows with it. */
+function applyToTables(
+  stored: DataSet,
+  { removed = {}, added = {} }: DataChange,
+): DataSet {
+  const findPosition = ({ id }) =>
+    stored.routes.findIndex(route => route.id === id) + 1 || Infinity;
+  const routes = replaceRows(stored.routes, removed.routes, added.routes).sort(
+    (first, second) => findPosition(first) - findPosition(second) || 0,
+  );
+  const routeIds = new Set(routes.map(route => route.id));
+  const hasRoute = ({ routeId }) => routeIds.has(routeId);
+  return {
+    routes,
+    waypoints: replaceRows(
+      stored.waypoints.filter(hasRoute),
+      removed.waypoints,
+      added.waypoints,
+    ),
+    walks: replaceRows(
+      stored.walks.filter(hasRoute),
+      removed.walks,
+      added.walks,
+    ),
+  };
 }
 
 export function createInMemoryDatabase(
   initialDataSet: Partial<DataSet> = {},
 ): InMemoryDatabase {
+  let resumed = Promise.resolve();
   let stored = EMPTY_DATA_SET;
   let archivedDataSets: DataSet[] = [];
 
@@ -65,48 +97,33 @@ export function createInMemoryDatabase(
     stored = dataSet;
   }
 
-  async function writeTables(changedTables: Partial<DataSet>): Promise<void> {
+  async function writeTables(getTables: () => DataSet): Promise<void> {
+    await resumed;
     if (database.failures.write) {
       throw new Error('Write rejected: failures.write is true');
     }
-    commitTables(changedTables);
+    commitTables(getTables());
   }
 
   function createRepository(): Repository {
     return {
       loadDataSet: async () => copyDataSet(stored),
-      insertDataSet: ({ routes = [], waypoints = [], walks = [] }) =>
-        writeTables({
-          routes: [...stored.routes, ...routes],
-          waypoints: [...stored.waypoints, ...waypoints],
-          walks: [...stored.walks, ...walks],
-        }),
-      saveRoute: route =>
-        writeTables({ routes: replaceRows(stored.routes, [route]) }),
-      saveWaypoint: waypoint =>
-        writeTables({ waypoints: replaceRows(stored.waypoints, [waypoint]) }),
-      saveWalks: walks =>
-        writeTables({ walks: replaceRows(stored.walks, walks) }),
-      removeRoute: routeId =>
-        writeTables({
-          routes: stored.routes.filter(row => row.id !== routeId),
-          waypoints: stored.waypoints.filter(row => row.routeId !== routeId),
-          walks: stored.walks.filter(row => row.routeId !== routeId),
-        }),
-      removeWaypoint: waypointId =>
-        writeTables({
-          waypoints: stored.waypoints.filter(row => row.id !== waypointId),
-        }),
-      removeWalk: walkId =>
-        writeTables({ walks: stored.walks.filter(row => row.id !== walkId) }),
-      removeAllRows: () => writeTables(EMPTY_DATA_SET),
-      vacuum: () => writeTables({}),
+      applyChange: change => writeTables(() => applyToTables(stored, change)),
+      removeAllRows: () => writeTables(() => EMPTY_DATA_SET),
+      vacuum: () => writeTables(() => stored),
       close: async () => undefined,
     };
   }
 
   const database: InMemoryDatabase = {
     failures: { open: false, write: false },
+    suspendWrites() {
+      let resumeWrites = () => {};
+      resumed = new Promise(resolve => {
+        resumeWrites = resolve;
+      });
+      return resumeWrites;
+    },
     getDataSet: () => copyDataSet(stored),
     getArchivedDataSets: () => archivedDataSets.map(copyDataSet),
 

@@ -3,10 +3,10 @@ import { Profiler } from 'react';
 import { Dimensions } from 'react-native';
 import { App } from '../../src/App';
 import {
-  createScreenServices,
-  type ScreenServiceOptions,
-  type ScreenServices,
-} from './screenServices';
+  createFakeServices,
+  type FakeServiceOptions,
+  type FakeServices,
+} from './fakeServices';
 
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 /** Covers FlashList's first layout and a row's slide, and is far shorter than a toast. */
@@ -19,7 +19,7 @@ export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function launchApp(services: ScreenServices) {
+export async function launchApp(services: FakeServices) {
   Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
   await renderAsync(
     <Profiler id="app" onRender={onCommit}>
@@ -30,14 +30,14 @@ export async function launchApp(services: ScreenServices) {
 }
 
 /** Launches the whole app on stand-in services, and returns them. */
-export async function renderApp(options?: ScreenServiceOptions) {
-  const services = createScreenServices(options);
+export async function renderApp(options?: FakeServiceOptions) {
+  const services = createFakeServices(options);
   await launchApp(services);
   return services;
 }
 
 /** Quits and launches again with what `services` has stored. */
-export async function relaunchApp(services: ScreenServices) {
+export async function relaunchApp(services: FakeServices) {
   await screen.unmountAsync();
   await launchApp(services);
 }

@@ -1,6 +1,6 @@
 import { buildRoute, buildWalk, buildWaypoints } from './factories';
 import { renderApp } from './renderApp';
-import type { ScreenServiceOptions } from './screenServices';
+import type { FakeServiceOptions } from './fakeServices';
 import { enterText, openTab, pressButton, selectOption } from './userActions';
 
 /** 8 km, with 580 m of ascent and 600 m of descent, and no walks. */
@@ -27,7 +27,7 @@ export function openRoute(name = 'Ridge loop') {
 }
 
 /** Launches with Ridge loop, changed by `overrides`, and opens its Route detail. */
-export async function renderRouteDetail(overrides: ScreenServiceOptions = {}) {
+export async function renderRouteDetail(overrides: FakeServiceOptions = {}) {
   const services = await renderApp({ ...buildRidgeLoop(), ...overrides });
   await openRoute();
   return services;
@@ -35,7 +35,7 @@ export async function renderRouteDetail(overrides: ScreenServiceOptions = {}) {
 
 export async function renderTab(
   name: 'Totals' | 'Settings',
-  options?: ScreenServiceOptions,
+  options?: FakeServiceOptions,
 ) {
   const services = await renderApp(options);
   await openTab(name);

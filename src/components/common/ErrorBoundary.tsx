@@ -1,8 +1,10 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
+import type { LogError } from '../../domain/LogError';
 
 interface ErrorBoundaryProps {
   /** `resetError` mounts the children again. */
   renderFallback(resetError: () => void): ReactElement;
+  logError: LogError;
   children: ReactNode;
 }
 
@@ -18,6 +20,10 @@ export class ErrorBoundary extends Component<
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    this.props.logError('render', error);
   }
 
   render(): ReactNode {

@@ -36,11 +36,11 @@ export function Screen({
       {header}
       <View style={LAYOUT.fill}>
         {children}
-        <View style={styles.overlay}>
-          <ToastHost />
-          {floatingButton}
-        </View>
+        {floatingButton && (
+          <View style={styles.floatingButton}>{floatingButton}</View>
+        )}
       </View>
+      <ToastHost />
       {footer && (
         <View
           style={[
@@ -60,13 +60,10 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  overlay: {
+  floatingButton: {
     position: 'absolute',
-    left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
     bottom: SPACING.lg,
-    gap: SPACING.md,
-    pointerEvents: 'box-none',
   },
   footer: {
     borderTopWidth: BORDER_WIDTH,

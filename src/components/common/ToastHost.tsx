@@ -1,11 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { useToast } from '../../hooks/useToast';
+import { useToasts, type VisibleToast } from '../../hooks/useToasts';
 import { LAYOUT } from '../../styles/layout';
-import { CONTROL_HEIGHT, RADII, SPACING } from '../../styles/metrics';
+import {
+  CONTROL_HEIGHT,
+  RADII,
+  SCREEN_MARGIN,
+  SPACING,
+} from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -15,36 +20,26 @@ import { LinkButton } from './LinkButton';
 /** On a narrow screen, a longer message has its action beneath it. */
 const LONG_MESSAGE_LENGTH = 40;
 
-/** Every screen and sheet has a host, because a native modal would cover one at the root. */
-export function ToastHost({
-  isInSheet = false,
-}: {
-  isInSheet?: boolean;
-}): ReactElement | null {
+function ToastView({
+  isSuccess,
+  message,
+  action,
+  onDismiss,
+}: VisibleToast): ReactElement {
   const { colors } = useTheme();
   const layout = useScreenLayout();
-  const isFocused = useIsFocused();
-  const toast = useToast(isInSheet);
-  if (toast === null || !isFocused) {
-    return null;
-  }
-
-  const { tone, message, action, onDismiss } = toast;
   const isStacked =
     layout.isStacked ||
     (layout.isNarrow && message.length > LONG_MESSAGE_LENGTH);
   return (
     <Animated.View
-      key={message}
       entering={FadeIn}
       style={[
         styles.toast,
         isStacked ? styles.stacked : LAYOUT.row,
-        !action && LAYOUT.ignoresTouches,
         { backgroundColor: colors.inverseSurface },
       ]}
     >
-      {/* A toast with an action stays longer and takes touches, so tapping its message dismisses it. */}
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -52,7 +47,7 @@ export function ToastHost({
         style={[styles.message, LAYOUT.row, !isStacked && LAYOUT.fill]}
       >
         <Icon
-          icon={tone === 'success' ? CircleCheckIcon : CircleAlertIcon}
+          icon={isSuccess ? CircleCheckIcon : CircleAlertIcon}
           color="onInverseSurface"
         />
         <AppText
@@ -69,12 +64,39 @@ export function ToastHost({
   );
 }
 
+/**
+ * Every screen and sheet has a host, because a native modal would cover one at the root. It takes its
+ * own space in the layout, so a toast covers nothing.
+ */
+export function ToastHost({
+  isInSheet = false,
+}: {
+  isInSheet?: boolean;
+}): ReactElement | null {
+  const isFocused = useIsFocused();
+  const toasts = useToasts(isInSheet);
+  if (toasts.length === 0 || !isFocused) {
+    return null;
+  }
+  return (
+    <View style={styles.host}>
+      {toasts.map(toast => (
+        <ToastView key={toast.message} {...toast} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  host: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.sm,
+    gap: SPACING.sm,
+  },
   toast: {
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.field,
-    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)',
   },
   stacked: { justifyContent: 'center' },
   message: { paddingVertical: SPACING.md },

@@ -1,15 +1,16 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../styles/layout';
 import { BORDER_WIDTH, CONTROL_HEIGHT, RADII } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
-import { FieldError } from './FieldError';
+import { FieldGroup } from './FieldGroup';
 
 interface FieldFrameProps {
-  ref?: Ref<View>;
   /** A `FieldLabel`. */
   label: ReactNode;
   isActive: boolean;
+  /** A text input in the frame has the keyboard. */
+  hasFocus?: boolean;
   error?: string;
   /** Marks the field where its error is shown elsewhere. */
   isInvalid?: boolean;
@@ -18,9 +19,9 @@ interface FieldFrameProps {
 
 /** The label, border and error that every kind of field shares. */
 export function FieldFrame({
-  ref,
   label,
   isActive,
+  hasFocus,
   error,
   isInvalid = error !== undefined,
   children,
@@ -32,7 +33,7 @@ export function FieldFrame({
     borderWidth: isActive || isInvalid ? 2 : BORDER_WIDTH,
   };
   return (
-    <View ref={ref} collapsable={false}>
+    <FieldGroup error={error} hasFocus={hasFocus}>
       {label}
       <View style={[styles.box, { backgroundColor: colors.page }]}>
         {children}
@@ -46,8 +47,7 @@ export function FieldFrame({
           ]}
         />
       </View>
-      <FieldError message={error} />
-    </View>
+    </FieldGroup>
   );
 }
 

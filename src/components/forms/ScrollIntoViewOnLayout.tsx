@@ -1,6 +1,6 @@
 import { useContext, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ScrollIntoViewContext } from '../../hooks/forms/useScrollIntoView';
+import { SheetScrollContext } from '../../hooks/forms/useSheetScroll';
 
 /** Scrolls a picker that opens beneath its field into view. */
 export function ScrollIntoViewOnLayout({
@@ -9,7 +9,7 @@ export function ScrollIntoViewOnLayout({
   children: ReactNode;
 }): ReactElement {
   const viewRef = useRef<View>(null);
-  const scrollIntoView = useContext(ScrollIntoViewContext);
+  const { scrollIntoView } = useContext(SheetScrollContext);
   return (
     <View
       ref={viewRef}

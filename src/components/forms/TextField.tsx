@@ -1,13 +1,6 @@
-import {
-  useContext,
-  useId,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { StyleSheet, type View } from 'react-native';
-import { ScrollIntoViewContext } from '../../hooks/forms/useScrollIntoView';
+import { useId, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { SPACING } from '../../styles/metrics';
 import { TEXT_STYLES } from '../../styles/typography';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
@@ -33,18 +26,11 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const labelId = useId();
-  const frameRef = useRef<View>(null);
-  const scrollIntoView = useContext(ScrollIntoViewContext);
+  const { isShort } = useScreenLayout();
   const [isFocused, setIsFocused] = useState(false);
-
-  function handleFocus(): void {
-    setIsFocused(true);
-    scrollIntoView(frameRef.current);
-  }
 
   return (
     <FieldFrame
-      ref={frameRef}
       label={
         <FieldLabel
           id={labelId}
@@ -53,19 +39,23 @@ export function TextField({
         />
       }
       isActive={isFocused}
+      hasFocus={isFocused}
       error={error}
     >
       {leading}
       <AppTextInput
         {...inputProps}
         labelId={labelId}
-        onFocus={handleFocus}
+        onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
           !leading && styles.paddedStart,
           !trailing && styles.paddedEnd,
-          inputProps.multiline && styles.multiline,
+          inputProps.multiline && [
+            styles.multiline,
+            isShort && styles.shortMultiline,
+          ],
         ]}
       />
       {trailing}
@@ -84,4 +74,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     textAlignVertical: 'top',
   },
+  // Leaves room for the error above the keyboard.
+  shortMultiline: { minHeight: 72, maxHeight: 72 },
 });

@@ -27,7 +27,6 @@ export function NewRouteButton({ onPress }: { onPress(): void }): ReactElement {
 
 const styles = StyleSheet.create({
   button: {
-    alignSelf: 'flex-end',
     width: FLOATING_BUTTON_SIZE,
     height: FLOATING_BUTTON_SIZE,
     borderRadius: FLOATING_BUTTON_SIZE / 2,

@@ -1,24 +1,24 @@
 import type { NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 import type { RouteFields } from '../../domain/entities';
 import {
   parseRouteDraft,
   type RouteDraft,
 } from '../../domain/routes/routeForm';
-import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
-import { useErrorVisibility } from '../../hooks/forms/useErrorVisibility';
-import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useSubmission } from '../../hooks/forms/useSubmission';
 import { Button } from '../common/Button';
-import { Sheet } from '../sheets/Sheet';
 import { TextField } from '../forms/TextField';
+import { Sheet } from '../sheets/Sheet';
 
 interface RouteFormSheetProps {
   title: string;
   initialDraft: RouteDraft;
   /** The first one has the focus. */
   visibleFields: readonly (keyof RouteDraft)[];
-  /** Resolves with the action that leaves the sheet, or with `null` when the write failed. */
-  onSave(fields: RouteFields): Promise<NavigationAction | null>;
+  /** Resolves with the route's id, or with `false` when the write fails. */
+  onSave(fields: RouteFields): Promise<string | false>;
+  getCloseAction?(routeId: string): NavigationAction;
 }
 
 export function RouteFormSheet({
@@ -26,29 +26,25 @@ export function RouteFormSheet({
   initialDraft,
   visibleFields,
   onSave,
+  getCloseAction,
 }: RouteFormSheetProps): ReactElement {
   const [draft, setDraft] = useState(initialDraft);
-  const { areErrorsVisible, acceptResult } = useErrorVisibility();
-  const guard = useDiscardGuard(
-    draft.name !== initialDraft.name || draft.notes !== initialDraft.notes,
-  );
-  const { runTask } = useExclusiveTask();
+  const submission = useSubmission(!shallowEqual(draft, initialDraft));
   const result = parseRouteDraft(draft);
-  const errors = areErrorsVisible ? result.error : undefined;
+  const errors = submission.rejectionCount > 0 ? result.error : undefined;
 
-  async function submitForm(): Promise<void> {
-    const fields = acceptResult(result);
-    const leaveAction = fields && (await onSave(fields));
-    if (leaveAction) {
-      guard.leaveSheet(leaveAction);
-    }
+  function submitForm(): void {
+    submission.saveAndClose(() => {
+      const fields = submission.acceptResult(result);
+      return fields && onSave(fields);
+    }, getCloseAction);
   }
 
   return (
     <Sheet
       title={title}
-      guard={guard}
-      footer={<Button label="Save" onPress={() => runTask(submitForm)} />}
+      submission={submission}
+      footer={<Button label="Save" onPress={submitForm} />}
     >
       {visibleFields.includes('name') && (
         <TextField
@@ -59,7 +55,7 @@ export function RouteFormSheet({
           returnKeyType="done"
           submitBehavior="submit"
           onChangeText={name => setDraft({ ...draft, name })}
-          onSubmitEditing={() => runTask(submitForm)}
+          onSubmitEditing={submitForm}
         />
       )}
       {visibleFields.includes('notes') && (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useAnnouncement } from '../../hooks/announcements';
 import { LAYOUT } from '../../styles/layout';
@@ -49,7 +49,10 @@ export function DiscardPrompt({
           What you typed hasn't been saved.
         </AppText>
         <Button label="Keep editing" onPress={onKeepEditing} />
-        <LinkButton label="Discard" color="danger" onPress={onDiscard} />
+        {/* Narrow, so that it never lies where Close was. */}
+        <View style={LAYOUT.centered}>
+          <LinkButton label="Discard" color="danger" onPress={onDiscard} />
+        </View>
       </Surface>
     </Animated.View>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -13,23 +13,30 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { DiscardGuard } from '../../hooks/forms/useDiscardGuard';
-import { useScreenLayout } from '../../hooks/useScreenLayout';
 import {
-  ScrollIntoViewContext,
-  useScrollIntoView,
-} from '../../hooks/forms/useScrollIntoView';
+  SheetScrollContext,
+  useSheetScroll,
+} from '../../hooks/forms/useSheetScroll';
+import type { Submission } from '../../hooks/forms/useSubmission';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
 import { RADII, SCREEN_MARGIN, SPACING } from '../../styles/metrics';
 import { SPRING } from '../../styles/motion';
 import { useTheme } from '../../styles/theme';
-import { DiscardPrompt } from './DiscardPrompt';
-import { SheetHeader } from './SheetHeader';
 import { ToastHost } from '../common/ToastHost';
+import { DiscardPrompt } from './DiscardPrompt';
+import { MoreBelowHint } from './MoreBelowHint';
+import { SheetHeader } from './SheetHeader';
+
+/** The header, the footer and the secondary action, at 100% text. */
+const PINNED_HEIGHT = 188;
+const MIN_CONTENT_HEIGHT = 200;
 
 interface SheetProps {
   title: string;
-  guard?: DiscardGuard;
+  submission?: Submission;
+  /** Each increase returns the content to its top, for the next entry. */
+  entryCount?: number;
   /** Stays above the keyboard while the content scrolls. */
   footer?: ReactNode;
   /** Beneath the footer, or at the end of the content where space is short. */
@@ -40,7 +47,8 @@ interface SheetProps {
 /** The content of a `transparentModal` screen. */
 export function Sheet({
   title,
-  guard,
+  submission,
+  entryCount = 0,
   footer,
   secondaryAction,
   children,
@@ -48,14 +56,20 @@ export function Sheet({
   const navigation = useNavigation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { windowHeight, isShort, isStacked } = useScreenLayout();
-  const isSecondaryPinned = !isShort && !isStacked;
-  const { scrollViewProps, contentRef, scrollIntoView } = useScrollIntoView();
+  const { windowHeight, fontScale } = useScreenLayout();
+  // What the keyboard leaves.
+  const [availableHeight, setAvailableHeight] = useState(windowHeight);
+  const isSecondaryPinned =
+    availableHeight >= MIN_CONTENT_HEIGHT + PINNED_HEIGHT * fontScale;
+  const guard = submission?.guard;
+  const { scrollViewProps, contentRef, actions, hasMoreBelow } = useSheetScroll(
+    submission?.rejectionCount ?? 0,
+    entryCount,
+  );
   const offsetY = useSharedValue(windowHeight / 2);
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offsetY.get() }],
   }));
-  const top = insets.top + SPACING.sm;
 
   useEffect(() => {
     offsetY.set(withSpring(0, SPRING));
@@ -81,7 +95,7 @@ export function Sheet({
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         aria-hidden={guard?.isPromptOpen}
-        style={[styles.keyboardArea, { paddingTop: top }]}
+        style={[LAYOUT.fill, { paddingTop: insets.top + SPACING.sm }]}
       >
         <Pressable
           aria-hidden
@@ -90,42 +104,50 @@ export function Sheet({
           onPress={closeSheet}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View
-          style={[
-            styles.sheet,
-            { backgroundColor: colors.surface, paddingBottom: insets.bottom },
-            offsetStyle,
-          ]}
+        <View
+          onLayout={({ nativeEvent }) =>
+            setAvailableHeight(nativeEvent.layout.height)
+          }
+          style={styles.availableArea}
         >
-          <SheetHeader title={title} offsetY={offsetY} onClose={closeSheet} />
-          <ScrollView
-            {...scrollViewProps}
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            style={styles.scrollView}
+          <ToastHost isInSheet />
+          <Animated.View
+            style={[
+              styles.sheet,
+              { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+              offsetStyle,
+            ]}
           >
-            <View
-              ref={contentRef}
-              collapsable={false}
-              style={[styles.section, LAYOUT.stack]}
-            >
-              <ScrollIntoViewContext value={scrollIntoView}>
-                {children}
-              </ScrollIntoViewContext>
-              {!isSecondaryPinned && secondaryAction}
+            <SheetHeader title={title} offsetY={offsetY} onClose={closeSheet} />
+            <View style={LAYOUT.shrink}>
+              <ScrollView
+                {...scrollViewProps}
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                style={styles.scrollView}
+              >
+                <View
+                  ref={contentRef}
+                  collapsable={false}
+                  style={[styles.section, LAYOUT.stack]}
+                >
+                  <SheetScrollContext value={actions}>
+                    {children}
+                  </SheetScrollContext>
+                  {!isSecondaryPinned && secondaryAction}
+                </View>
+              </ScrollView>
+              {hasMoreBelow && <MoreBelowHint />}
             </View>
-          </ScrollView>
-          {footer && (
-            <View style={[styles.section, styles.footer]}>
-              {footer}
-              {isSecondaryPinned && secondaryAction}
-            </View>
-          )}
-        </Animated.View>
+            {footer && (
+              <View style={[styles.section, styles.footer]}>
+                {footer}
+                {isSecondaryPinned && secondaryAction}
+              </View>
+            )}
+          </Animated.View>
+        </View>
       </KeyboardAvoidingView>
-      <View style={[styles.toastArea, { top }]}>
-        <ToastHost isInSheet />
-      </View>
       {guard?.isPromptOpen && (
         <DiscardPrompt
           onDiscard={guard.discardInput}
@@ -138,7 +160,11 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   root: { flex: 1, overflow: 'hidden' },
-  keyboardArea: { flex: 1, justifyContent: 'flex-end' },
+  availableArea: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   // Yoga would stretch the sheet to the whole window around a child that can grow.
   scrollView: { flexGrow: 0 },
   sheet: {
@@ -151,11 +177,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
     gap: SPACING.xs,
-  },
-  toastArea: {
-    position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
-    pointerEvents: 'box-none',
   },
 });

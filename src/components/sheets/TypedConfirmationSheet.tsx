@@ -1,15 +1,19 @@
+import type { NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useSubmission } from '../../hooks/forms/useSubmission';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { Button } from '../common/Button';
-import { Sheet } from './Sheet';
 import { TextField } from '../forms/TextField';
+import { Sheet } from './Sheet';
 
 const CONFIRMATION_WORD = 'DELETE';
 
 interface TypedConfirmationSheetProps {
   title: string;
   confirmLabel: string;
-  onConfirm(): Promise<unknown>;
+  /** Resolves with whether to close the sheet. */
+  onConfirm(): Promise<boolean>;
+  getCloseAction?(): NavigationAction;
   /** What will happen. */
   children: ReactNode;
 }
@@ -18,10 +22,12 @@ export function TypedConfirmationSheet({
   title,
   confirmLabel,
   onConfirm,
+  getCloseAction,
   children,
 }: TypedConfirmationSheetProps): ReactElement {
   const [text, setText] = useState('');
-  const { isRunning, runTask } = useExclusiveTask();
+  const { isStacked } = useScreenLayout();
+  const { isRunning, saveAndClose } = useSubmission();
   // Keyboards add a trailing space, and some ignore autoCapitalize.
   const isConfirmed = text.trim().toUpperCase() === CONFIRMATION_WORD;
 
@@ -34,11 +40,11 @@ export function TypedConfirmationSheet({
           variant="danger"
           isDisabled={!isConfirmed}
           isBusy={isRunning}
-          onPress={() => runTask(onConfirm)}
+          onPress={() => saveAndClose(onConfirm, getCloseAction)}
         />
       }
     >
-      {children}
+      {!isStacked && children}
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}
         value={text}
@@ -46,6 +52,8 @@ export function TypedConfirmationSheet({
         autoCorrect={false}
         onChangeText={setText}
       />
+      {/* Enlarged text would push the field out of sight. */}
+      {isStacked && children}
     </Sheet>
   );
 }

@@ -61,19 +61,17 @@ export function TotalsSummary({
 }: TotalsSummaryProps): ReactElement {
   const { formatLength, formatHeight } = useFormatter();
   const today = useToday();
-  const walk = totals.biggestAscentWalk;
-  // Every walked route is ranked by duration.
-  const route = totals.durationByRoute.find(
-    entry => entry.route.id === walk?.routeId,
-  )?.route;
-  const biggestAscent =
-    walk && route
-      ? {
-          figure: formatHeight(walk.routeAscentM),
-          details: [route.name, formatDate(walk.date, today)],
-          onPress: () => onOpenRoute(route.id),
-        }
-      : { figure: MISSING_FIGURE, details: ['No climbs yet'] };
+  const { biggestAscent } = totals;
+  const biggestAscentProps = biggestAscent
+    ? {
+        figure: formatHeight(biggestAscent.walk.routeAscentM),
+        details: [
+          biggestAscent.route.name,
+          formatDate(biggestAscent.walk.date, today),
+        ],
+        onPress: () => onOpenRoute(biggestAscent.route.id),
+      }
+    : { figure: MISSING_FIGURE, details: ['No climbs yet'] };
 
   return (
     <View style={LAYOUT.stack}>
@@ -90,7 +88,7 @@ export function TotalsSummary({
       <FigureCard
         icon={TrophyIcon}
         title="Biggest single ascent"
-        {...biggestAscent}
+        {...biggestAscentProps}
       />
     </View>
   );

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
+import { WEATHER_KINDS, type Weather } from '../../domain/entities';
 import { padNumber } from '../../domain/format/dates';
 import { splitDuration } from '../../domain/format/durations';
-import { WEATHER_KINDS, type Weather } from '../../domain/entities';
 import { DURATION_RANGE_S } from '../../domain/limits';
 import type { WalkDraft, WalkErrors } from '../../domain/walks/walkForm';
 import { EqualColumns } from '../common/EqualColumns';
-import { FieldError } from '../forms/FieldError';
+import { FieldGroup } from '../forms/FieldGroup';
 import { PickerField, type PickerOption } from '../forms/PickerField';
 import { TextField } from '../forms/TextField';
 import { DateField } from './DateField';
@@ -63,7 +63,7 @@ export function WalkInputs({
         onClosePicker={() => setOpenPicker(null)}
         onChange={date => onChange({ date })}
       />
-      <View>
+      <FieldGroup error={errors.duration}>
         <EqualColumns>
           <PickerField
             {...durationProps}
@@ -80,8 +80,7 @@ export function WalkInputs({
             onChange={minutes => onChange({ minutes })}
           />
         </EqualColumns>
-        <FieldError message={errors.duration} />
-      </View>
+      </FieldGroup>
       <EqualColumns>
         <PickerField
           label="Weather"

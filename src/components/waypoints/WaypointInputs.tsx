@@ -2,8 +2,10 @@ import { useRef, type ReactElement, type RefObject } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { toggleSign } from '../../domain/format/lengthInput';
 import { KILOMETRE, METRE, type LengthUnit } from '../../domain/format/units';
-import { useScreenLayout } from '../../hooks/useScreenLayout';
+import type { FieldErrors } from '../../domain/Result';
+import type { WaypointDraft } from '../../domain/routes/waypointForm';
 import type { WaypointFormState } from '../../hooks/forms/useWaypointForm';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
@@ -60,6 +62,7 @@ function UnitSwitch({
 
 interface WaypointInputsProps {
   form: WaypointFormState;
+  errors: FieldErrors<keyof WaypointDraft>;
   distanceRef: RefObject<TextInput | null>;
   focusedField: 'distance' | 'height';
   onSubmit(): void;
@@ -67,19 +70,14 @@ interface WaypointInputsProps {
 
 export function WaypointInputs({
   form,
+  errors,
   distanceRef,
   focusedField,
   onSubmit,
 }: WaypointInputsProps): ReactElement {
   const { isStacked } = useScreenLayout();
   const heightRef = useRef<TextInput>(null);
-  const {
-    distanceUnit,
-    heightUnit,
-    visibleErrors,
-    toggleDistanceUnit,
-    changeDraft,
-  } = form;
+  const { distanceUnit, heightUnit, toggleDistanceUnit, changeDraft } = form;
 
   function handleToggleSign(): void {
     changeDraft({ height: toggleSign(form.height.text) });
@@ -96,7 +94,7 @@ export function WaypointInputs({
             label="Distance from start"
             accessibilityHint={`In ${distanceUnit.spokenPlural}`}
             value={form.distance.text}
-            error={visibleErrors.distance}
+            error={errors.distance}
             autoFocus={focusedField === 'distance'}
             trailing={
               toggleDistanceUnit ? (
@@ -116,7 +114,7 @@ export function WaypointInputs({
             label="Height"
             accessibilityHint={`In ${heightUnit.spokenPlural}`}
             value={form.height.text}
-            error={visibleErrors.height}
+            error={errors.height}
             autoFocus={focusedField === 'height'}
             leading={
               <IconButton
@@ -137,7 +135,7 @@ export function WaypointInputs({
         placeholder="Name (optional)"
         isLabelHidden
         value={form.label}
-        error={visibleErrors.label}
+        error={errors.label}
         returnKeyType="done"
         submitBehavior="submit"
         onChangeText={label => changeDraft({ label })}

@@ -55,3 +55,10 @@ export function foldText(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[^ -~]/g, letter => BASE_LETTERS[letter] ?? letter);
 }
+
+/** "a", "a and b", "a, b and c". */
+export function formatList(items: readonly string[]): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)]
+    .filter(Boolean)
+    .join(' and ');
+}

@@ -5,27 +5,24 @@ import {
   parseLength,
 } from '../format/lengthInput';
 import {
+  formatCount,
+  formatShortestDecimal,
+  type NumberSeparators,
+} from '../format/numberFormat';
+import { parseOptionalText } from '../format/text';
+import { KILOMETRE, type DisplayUnits, type LengthUnit } from '../format/units';
+import {
   DISTANCE_RANGE_M,
   HEIGHT_RANGE_M,
   isInRange,
   MAX_WAYPOINTS_PER_ROUTE,
   WAYPOINT_LABEL_RULE,
 } from '../limits';
-import {
-  formatCount,
-  formatShortestDecimal,
-  type NumberSeparators,
-} from '../format/numberFormat';
-import { findInsertionIndex } from './profile';
 import type { FieldErrors, Result } from '../Result';
-import { parseOptionalText } from '../format/text';
 import {
-  KILOMETRE,
-  METRE,
-  toScaledInteger,
-  type DisplayUnits,
-  type LengthUnit,
-} from '../format/units';
+  DUPLICATE_DISTANCE_MESSAGE,
+  hasDuplicateDistance,
+} from './duplicateDistances';
 
 /** `null` marks a numeric field that the user has not typed in. */
 export interface WaypointDraft {
@@ -67,29 +64,6 @@ function resolveField(
       ? parseText(text)
       : { value: prefilledM };
   return { text, isChanged, result };
-}
-
-/** Two distances collide when they are equal to the metre, or to the last decimal typeable in `unit`. */
-function hasDistanceCollision(
-  waypoints: readonly Waypoint[],
-  distanceM: number,
-  unit: LengthUnit,
-): boolean {
-  const index = findInsertionIndex(waypoints, distanceM);
-  const isEqualIn = (
-    otherM: number,
-    comparedUnit: LengthUnit,
-    decimalCount: number,
-  ): boolean =>
-    toScaledInteger(otherM, comparedUnit, decimalCount) ===
-    toScaledInteger(distanceM, comparedUnit, decimalCount);
-  return waypoints
-    .slice(Math.max(0, index - 1), index + 1)
-    .some(
-      other =>
-        isEqualIn(other.distanceM, METRE, 0) ||
-        isEqualIn(other.distanceM, unit, unit.inputDecimalCount),
-    );
 }
 
 /** Detects metres typed into a kilometre field. The unit is suggested, never assumed. */
@@ -139,8 +113,8 @@ function parseDistance(
     separators,
   );
   return result.error === undefined &&
-    hasDistanceCollision(otherWaypoints, distanceM, distanceUnit)
-    ? { error: 'A waypoint already exists at this distance' }
+    hasDuplicateDistance(otherWaypoints, distanceM, distanceUnit)
+    ? { error: DUPLICATE_DISTANCE_MESSAGE }
     : result;
 }
 

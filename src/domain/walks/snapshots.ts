@@ -13,14 +13,6 @@ export function takeSnapshot({
   };
 }
 
-export function getSnapshot({
-  routeLengthM,
-  routeAscentM,
-  routeDescentM,
-}: Walk): RouteSnapshot {
-  return { routeLengthM, routeAscentM, routeDescentM };
-}
-
 /** The walks whose snapshot differs from the route. All values are whole micrometres, so `!==` is exact. */
 export function findOutdatedWalks(
   walks: readonly Walk[],

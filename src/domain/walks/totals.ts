@@ -21,9 +21,11 @@ export interface RankedRoute {
   value: number;
 }
 
+export type RouteWalks = Pick<RouteRecord, 'route' | 'walks'>;
+
 export interface Totals extends WalkSums {
   /** `null` when no walk has any ascent. */
-  biggestAscentWalk: Walk | null;
+  biggestAscent: { walk: Walk; route: Route } | null;
   longestWalk: Walk;
   /** Months without walks are absent. */
   sumsByMonth: ReadonlyMap<Month, WalkSums>;
@@ -80,16 +82,15 @@ function addExactSums(first: ExactSums, second: ExactSums): ExactSums {
   };
 }
 
-/** Of two walks, the one with the greater `field`. A tie goes to the earlier walk. */
-function pickGreater(
-  first: Walk,
-  second: Walk,
+/** Whether `walk` has the greater `field`. A tie goes to the earlier walk. */
+function exceeds(
+  walk: Walk,
+  other: Walk,
   field: 'routeAscentM' | 'durationS',
-): Walk {
-  return (first[field] - second[field] ||
-    compareWalksNewestFirst(first, second)) > 0
-    ? first
-    : second;
+): boolean {
+  return walk[field] === other[field]
+    ? compareWalksNewestFirst(walk, other) > 0
+    : walk[field] > other[field];
 }
 
 function rankRoutes(entries: RankedRoute[]): RankedRoute[] {
@@ -117,7 +118,7 @@ function sumDurationByYear(
 }
 
 /** Reads each walk once, and only its snapshots. Returns `null` when there are no walks. */
-export function computeTotals(records: readonly RouteRecord[]): Totals | null {
+export function computeTotals(records: readonly RouteWalks[]): Totals | null {
   const walkedRecords = records.filter(record => record.walks.length > 0);
   if (walkedRecords.length === 0) {
     return null;
@@ -126,8 +127,8 @@ export function computeTotals(records: readonly RouteRecord[]): Totals | null {
   const sumsByMonth = new Map<Month, ExactSums>();
   const distances: RankedRoute[] = [];
   const durations: RankedRoute[] = [];
-  let biggestAscentWalk = walkedRecords[0].walks[0];
-  let longestWalk = biggestAscentWalk;
+  let longestWalk = walkedRecords[0].walks[0];
+  let biggestAscent = { walk: longestWalk, route: walkedRecords[0].route };
 
   for (const { route, walks } of walkedRecords) {
     let routeDistanceUm = 0;
@@ -148,15 +149,11 @@ export function computeTotals(records: readonly RouteRecord[]): Totals | null {
       sums.descentUm += toMicrometres(walk.routeDescentM);
       routeDistanceUm += distanceUm;
       routeDurationS += durationS;
-      if (routeAscentM >= biggestAscentWalk.routeAscentM) {
-        biggestAscentWalk = pickGreater(
-          walk,
-          biggestAscentWalk,
-          'routeAscentM',
-        );
+      if (exceeds(walk, biggestAscent.walk, 'routeAscentM')) {
+        biggestAscent = { walk, route };
       }
-      if (durationS >= longestWalk.durationS) {
-        longestWalk = pickGreater(walk, longestWalk, 'durationS');
+      if (exceeds(walk, longestWalk, 'durationS')) {
+        longestWalk = walk;
       }
     }
     distances.push({ route, value: toMetres(routeDistanceUm) });
@@ -165,8 +162,7 @@ export function computeTotals(records: readonly RouteRecord[]): Totals | null {
 
   return {
     ...toWalkSums(Array.from(sumsByMonth.values()).reduce(addExactSums)),
-    biggestAscentWalk:
-      biggestAscentWalk.routeAscentM > 0 ? biggestAscentWalk : null,
+    biggestAscent: biggestAscent.walk.routeAscentM > 0 ? biggestAscent : null,
     longestWalk,
     sumsByMonth: new Map(
       Array.from(sumsByMonth, ([month, sums]) => [month, toWalkSums(sums)]),

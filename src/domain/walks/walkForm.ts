@@ -47,7 +47,7 @@ export function toWalkDraft(walk: Walk): WalkDraft {
 }
 
 /** A stored date is not checked again: after flying west it can be later than `today`. */
-export function findDateError(
+function findDateError(
   date: LocalDate,
   today: LocalDate,
   editedWalk?: Walk,

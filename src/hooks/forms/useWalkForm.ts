@@ -4,7 +4,6 @@ import type { Walk, WalkFields } from '../../domain/entities';
 import { toLocalDate } from '../../domain/format/dates';
 import {
   createWalkDraft,
-  findDateError,
   parseWalkDraft,
   toWalkDraft,
   type WalkDraft,
@@ -14,17 +13,18 @@ import { useServices } from '../../services/ServicesContext';
 import { readClock } from '../../store/clockThunks';
 import { useAppDispatch } from '../storeHooks';
 import { useToday } from '../useToday';
-import { useErrorVisibility } from './useErrorVisibility';
-import type { RepeatableForm } from './useFormSheet';
+import { useDraftQueue } from './useDraftQueue';
+import type { RepeatableForm } from './useRepeatedSave';
 
 export interface WalkFormState extends RepeatableForm<WalkFields> {
   draft: WalkDraft;
-
-  visibleErrors: WalkErrors;
+  errors: WalkErrors;
+  /** The errors that do not wait for Save. */
+  immediateErrors: WalkErrors;
   changeDraft(changes: Partial<WalkDraft>): void;
 }
 
-/** Validating reads the clock, and resetting keeps the date. */
+/** Validating and changing the date read the clock. The next entry keeps the date. */
 export function useWalkForm(editedWalk?: Walk): WalkFormState {
   const dispatch = useAppDispatch();
   const { getCurrentTime } = useServices();
@@ -34,34 +34,29 @@ export function useWalkForm(editedWalk?: Walk): WalkFormState {
       ? toWalkDraft(editedWalk)
       : createWalkDraft(toLocalDate(getCurrentTime())),
   );
-  const [draft, setDraft] = useState(initialDraft);
-  const { areErrorsVisible, acceptResult } = useErrorVisibility();
-  const [hasSaved, setHasSaved] = useState(false);
-  const isChanged = !shallowEqual(draft, initialDraft);
-  const isDateChanged = draft.date !== initialDraft.date;
-
-  function resetForm(): void {
-    const emptyDraft = createWalkDraft(draft.date);
-    setInitialDraft(emptyDraft);
-    setDraft(emptyDraft);
-    setHasSaved(true);
-  }
+  const { draft, hasQueuedDraft, changeDraft, advanceDraft } =
+    useDraftQueue(initialDraft);
+  const errors = parseWalkDraft(draft, today, editedWalk).error ?? {};
 
   return {
     draft,
-    isChanged,
-    isAwaitingNext: hasSaved && !isChanged,
-    // Stepping to a future date is reported at once; the other errors wait for Save.
-    visibleErrors: areErrorsVisible
-      ? (parseWalkDraft(draft, today, editedWalk).error ?? {})
-      : {
-          date: isDateChanged
-            ? findDateError(draft.date, today, editedWalk)
-            : undefined,
-        },
-    changeDraft: changes => setDraft(current => ({ ...current, ...changes })),
+    hasQueuedDraft,
+    isChanged: !shallowEqual(draft, initialDraft),
+    errors,
+    immediateErrors:
+      draft.date === initialDraft.date ? {} : { date: errors.date },
+    changeDraft: changes => {
+      if (changes.date !== undefined) {
+        dispatch(readClock());
+      }
+      changeDraft(changes);
+    },
     validateForm: () =>
-      acceptResult(parseWalkDraft(draft, dispatch(readClock()), editedWalk)),
-    resetForm,
+      parseWalkDraft(draft, dispatch(readClock()), editedWalk),
+    advanceForm: () => {
+      const emptyDraft = createWalkDraft(draft.date);
+      setInitialDraft(emptyDraft);
+      return advanceDraft(emptyDraft);
+    },
   };
 }

@@ -1,6 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { Waypoint, WaypointFields } from '../../domain/entities';
-import type { FieldErrors } from '../../domain/Result';
 import { KILOMETRE, METRE, type LengthUnit } from '../../domain/format/units';
 import {
   evaluateWaypointDraft,
@@ -9,9 +8,9 @@ import {
 } from '../../domain/routes/waypointForm';
 import { distanceInputUnitChanged } from '../../store/sessionSlice';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
-import { useErrorVisibility } from './useErrorVisibility';
 import { useFormatter } from '../useFormatter';
-import type { RepeatableForm } from './useFormSheet';
+import { useDraftQueue } from './useDraftQueue';
+import type { RepeatableForm } from './useRepeatedSave';
 
 export interface WaypointFormState
   extends WaypointForm, RepeatableForm<WaypointFields> {
@@ -20,8 +19,6 @@ export interface WaypointFormState
   distanceUnit: LengthUnit;
   heightUnit: LengthUnit;
   otherWaypoints: readonly Waypoint[];
-  /** The errors that the user should see now. */
-  visibleErrors: FieldErrors<keyof WaypointDraft>;
   /** `undefined` in imperial, which has one distance unit. */
   toggleDistanceUnit?: () => void;
   changeDraft(changes: Partial<WaypointDraft>): void;
@@ -36,15 +33,12 @@ export function useWaypointForm(
   const isInMetres = useAppSelector(
     state => state.session.isDistanceTypedInMetres,
   );
-  const initialDraft: WaypointDraft = {
-    distance: null,
-    height: null,
-    label: editedWaypoint?.label ?? '',
-  };
-  const [draft, setDraft] = useState(initialDraft);
-  const { areErrorsVisible, acceptResult } = useErrorVisibility();
-
-  const [hasSaved, setHasSaved] = useState(false);
+  const { draft, hasQueuedDraft, changeDraft, advanceDraft } =
+    useDraftQueue<WaypointDraft>({
+      distance: null,
+      height: null,
+      label: editedWaypoint?.label ?? '',
+    });
 
   const isMetric = displayUnit === KILOMETRE;
   const distanceUnit = isMetric && isInMetres ? METRE : displayUnit;
@@ -60,22 +54,24 @@ export function useWaypointForm(
     editedWaypoint,
   });
 
+  function toggleDistanceUnit(): void {
+    // Text that equals the prefilled text is converted, even if it was typed.
+    if (!form.distance.isChanged) {
+      changeDraft({ distance: null });
+    }
+    dispatch(distanceInputUnitChanged(!isInMetres));
+  }
+
   return {
     ...form,
     label: draft.label,
-    isAwaitingNext: hasSaved && !form.isChanged,
+    hasQueuedDraft,
     distanceUnit,
     heightUnit,
     otherWaypoints,
-    visibleErrors: (areErrorsVisible && form.result.error) || {},
-    toggleDistanceUnit: isMetric
-      ? () => dispatch(distanceInputUnitChanged(!isInMetres))
-      : undefined,
-    changeDraft: changes => setDraft(current => ({ ...current, ...changes })),
-    validateForm: () => acceptResult(form.result),
-    resetForm: () => {
-      setDraft(initialDraft);
-      setHasSaved(true);
-    },
+    toggleDistanceUnit: isMetric ? toggleDistanceUnit : undefined,
+    changeDraft,
+    validateForm: () => form.result,
+    advanceForm: () => advanceDraft({ distance: '', height: null, label: '' }),
   };
 }

@@ -30,7 +30,7 @@ test('two walks of one route sum their snapshots', () => {
     ascentM: 1160,
     descentM: 1200,
     durationS: 14_700,
-    biggestAscentWalk: { routeAscentM: 580 },
+    biggestAscent: { walk: { routeAscentM: 580 } },
   });
 });
 
@@ -61,7 +61,7 @@ test('a walk without a profile counts for time only', () => {
   expect(sumWalks([buildWalk(NO_PROFILE)])).toMatchObject({
     durationS: 7800,
     distanceM: 0,
-    biggestAscentWalk: null,
+    biggestAscent: null,
     distanceByRoute: [],
     durationByRoute: [{ value: 7800 }],
   });
@@ -73,7 +73,8 @@ test.each(['route-1', 'route-2', 'route-3'])(
     const earliest = buildWalk({ routeId, date: '2025-01-01' });
 
     expect(
-      sumWalks([buildWalk({ routeId: 'route-2' }), earliest]).biggestAscentWalk,
+      sumWalks([buildWalk({ routeId: 'route-2' }), earliest]).biggestAscent
+        ?.walk,
     ).toEqual(earliest);
   },
 );
@@ -99,6 +100,23 @@ test('routes rank by total distance, without those that have none', () => {
   expect(distanceByRoute.map(({ route, value }) => [route.id, value])).toEqual([
     ['route-2', 10_000],
     ['route-1', 8000],
+  ]);
+});
+
+test('of two routes with equal distance, the older ranks first', () => {
+  const routes = [
+    buildRoute({ id: 'newer', createdAt: '2026-02-01T00:00:00.000Z' }),
+    buildRoute({ id: 'older' }),
+  ];
+  const walks = routes.map(({ id }) => buildWalk({ routeId: id }));
+
+  const { distanceByRoute } = computeTotals(
+    groupByRoute({ routes, waypoints: [], walks }),
+  )!;
+
+  expect(distanceByRoute.map(({ route }) => route.id)).toEqual([
+    'older',
+    'newer',
   ]);
 });
 

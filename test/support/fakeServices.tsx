@@ -1,8 +1,8 @@
 import { TextInput } from 'react-native';
 import type { DataSet } from '../../src/domain/entities';
-import type { Settings } from '../../src/domain/settings';
 import type {
   AppServices,
+  CachedExport,
   DatePickerProps,
   DeviceLocale,
 } from '../../src/services/AppServices';
@@ -26,9 +26,10 @@ export const GERMAN_LOCALE: DeviceLocale = {
   usesMetricSystem: true,
 };
 
-export interface ScreenServiceOptions extends Partial<DataSet> {
-  settings?: Partial<Settings>;
+export interface FakeServiceOptions extends Partial<DataSet> {
+  settings?: Record<string, string>;
   locale?: DeviceLocale;
+  currentTime?: Date;
 }
 
 /** Typing a `YYYY-MM-DD` date selects it and closes the picker. */
@@ -51,16 +52,18 @@ function TypedDatePicker({
   );
 }
 
-/** Stand-ins for a phone whose clock reads noon on 15 April 2026. */
-export function createScreenServices({
+/** In-memory services for the store and screen tests. The clock defaults to noon on 15 April 2026. */
+export function createFakeServices({
   settings = {},
   locale = BRITISH_LOCALE,
+  currentTime = new Date(2026, 3, 15, 12),
   ...dataSet
-}: ScreenServiceOptions = {}) {
+}: FakeServiceOptions = {}) {
   const storedSettings = new Map<string, string>(Object.entries(settings));
+  const cachedExports = new Map<string, CachedExport & { text: string }>();
   let idCount = 0;
 
-  return {
+  const services = {
     database: createInMemoryDatabase(dataSet),
     settingsStorage: {
       getItem: async (key: string) => storedSettings.get(key) ?? null,
@@ -72,19 +75,29 @@ export function createScreenServices({
       },
     },
     files: {
-      writeExport: jest.fn().mockResolvedValue(undefined),
+      writeExport: jest.fn(async (fileName: string, text: string) => {
+        cachedExports.set(fileName, {
+          fileName,
+          text,
+          modifiedAt: currentTime,
+        });
+      }),
       shareExport: jest.fn().mockResolvedValue(undefined),
-      deleteExport: jest.fn().mockResolvedValue(undefined),
-      listExports: jest.fn().mockResolvedValue([]),
+      deleteExport: jest.fn(async (fileName: string) => {
+        cachedExports.delete(fileName);
+      }),
+      listExports: jest.fn(async () => Array.from(cachedExports.values())),
       pickTextFile: jest.fn().mockResolvedValue({ status: 'cancelled' }),
     },
     DatePicker: TypedDatePicker,
     locale,
     applyAppearance: jest.fn(),
     getFontScale: () => 1,
-    getCurrentTime: jest.fn(() => new Date(2026, 3, 15, 12)),
+    getCurrentTime: jest.fn(() => currentTime),
     createId: () => `created-${String(++idCount).padStart(6, '0')}`,
+    logError: jest.fn(),
   } satisfies AppServices;
+  return { ...services, storedSettings, cachedExports };
 }
 
-export type ScreenServices = ReturnType<typeof createScreenServices>;
+export type FakeServices = ReturnType<typeof createFakeServices>;
