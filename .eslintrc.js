@@ -8,15 +8,17 @@ const NATIVE_PACKAGES = [
   '@react-native-community/datetimepicker',
 ];
 
-const OVERSIZED_IMPORTS = [
+const DISCOURAGED_IMPORTS = [
+  {
+    name: 'react-native',
+    importNames: ['Pressable'],
+    message:
+      'Use PressTarget or GuardedPressable, which ignore the second touch of a double tap.',
+  },
   {
     name: 'lucide-react-native',
     allowTypeImports: true,
     message: 'Import lucide-react-native/icons/NAME: the barrel adds 2.3 MB.',
-  },
-  {
-    name: 'zod',
-    message: 'Import zod/v3: zod adds 730 KB and fails in Metro.',
   },
 ];
 
@@ -41,7 +43,7 @@ function restrictImports(directories, packages) {
       message: `This module must not depend on ${directory}/. See docs/architecture.md.`,
     }),
   );
-  const paths = [...OVERSIZED_IMPORTS, ...packages, 'react-dom'];
+  const paths = [...DISCOURAGED_IMPORTS, ...packages, 'react-dom'];
   return {
     '@typescript-eslint/no-restricted-imports': ['error', { paths, patterns }],
   };

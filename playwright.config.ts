@@ -3,10 +3,12 @@ import { findChromium, PHONE_CONTEXT } from './e2e/support/chromium';
 
 const port = Number(process.env.PREVIEW_PORT ?? 4183);
 const viteOptions = `--config dev/vite.config.mts --outDir ../build/preview-${port}`;
+const yogaOptions = `--config e2e/yoga/vite.config.mts --outDir ../../build/preview-${port}`;
 
 export default defineConfig({
   outputDir: `build/test-results-${port}`,
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
@@ -28,7 +30,7 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: `npx vite build ${viteOptions} --logLevel warn && npx vite preview ${viteOptions} --port ${port} --strictPort`,
+    command: `npx vite build ${viteOptions} --logLevel warn && npx vite build ${yogaOptions} --logLevel warn && npx vite preview ${viteOptions} --port ${port} --strictPort`,
     port,
     timeout: 300_000,
   },

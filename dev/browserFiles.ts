@@ -1,3 +1,4 @@
+import { decodeBase64AsUtf8 } from '../src/native/utf8';
 import type { FileService } from '../src/services/AppServices';
 import type { PreviewOptions } from './previewOptions';
 
@@ -19,6 +20,14 @@ function chooseFile(): Promise<File | undefined> {
     input.oncancel = () => resolve(undefined);
     input.click();
   }).finally(() => input.remove());
+}
+
+function readAsBase64(file: File): Promise<string> {
+  const reader = new FileReader();
+  reader.readAsDataURL(file);
+  return new Promise(resolve => {
+    reader.onload = () => resolve(String(reader.result).split(',')[1] ?? '');
+  });
 }
 
 /** Sharing downloads the export; picking uses the browser's file input. */
@@ -58,7 +67,11 @@ export function createBrowserFiles(
       }
       return file.size > maxSizeBytes
         ? { status: 'tooLarge', fileName: file.name }
-        : { status: 'read', fileName: file.name, text: await file.text() };
+        : {
+            status: 'read',
+            fileName: file.name,
+            text: decodeBase64AsUtf8(await readAsBase64(file)),
+          };
     },
   };
 }

@@ -21,6 +21,12 @@ function showApp(root: HTMLElement): void {
     '--heading-scale',
     `${Math.min(options.fontScale, MAX_HEADING_FONT_SCALE) * 100}%`,
   );
+  // On a phone, a touch on the overlay leaves the focus where it is.
+  root.addEventListener('mousedown', event => {
+    if ((event.target as HTMLElement).dataset.testid === 'double-tap-overlay') {
+      event.preventDefault();
+    }
+  });
   createRoot(root).render(<App services={createPreviewServices(options)} />);
 }
 

@@ -1,20 +1,25 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
-const optionsSchema = z.object({
-  data: z.enum(['sample', 'edgeCases', 'typical', 'large']).optional(),
+const positiveNumberSchema = v.pipe(v.string(), v.toNumber(), v.gtValue(0));
+
+const optionsSchema = v.object({
+  data: v.optional(v.picklist(['sample', 'edgeCases', 'typical', 'large'])),
   /** Of the `typical` and `large` data. */
-  seed: z.coerce.number().int().positive().default(1),
-  fail: z
-    .enum(['open', 'hang', 'newerSchema', 'write', 'export', 'render'])
-    .optional(),
-  today: z.string().date().optional(),
-  fontScale: z.coerce.number().positive().default(1),
+  seed: v.optional(v.pipe(positiveNumberSchema, v.integer()), '1'),
+  fail: v.optional(
+    v.picklist(['open', 'hang', 'newerSchema', 'write', 'export', 'render']),
+  ),
+  today: v.optional(v.pipe(v.string(), v.isoDate())),
+  fontScale: v.optional(positiveNumberSchema, '1'),
   /** `memory` skips IndexedDB, whose cost a phone does not have. */
-  storage: z.enum(['persistent', 'memory']).default('persistent'),
+  storage: v.optional(v.picklist(['persistent', 'memory']), 'persistent'),
 });
 
-export type PreviewOptions = z.infer<typeof optionsSchema>;
+export type PreviewOptions = v.InferOutput<typeof optionsSchema>;
 
 export function parsePreviewOptions(search: string): PreviewOptions {
-  return optionsSchema.parse(Object.fromEntries(new URLSearchParams(search)));
+  return v.parse(
+    optionsSchema,
+    Object.fromEntries(new URLSearchParams(search)),
+  );
 }

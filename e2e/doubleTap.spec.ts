@@ -1,82 +1,160 @@
 import type { Locator, Page } from '@playwright/test';
-import { expectFigures } from './support/figures';
+import {
+  pressButtons,
+  SAMPLE,
+  searchAndOpenRoute,
+  showState,
+  waitForAnimations,
+} from './screenStates/screenState';
 import {
   getButton,
   getHeading,
-  openApp,
+  openTab,
   tapButton,
 } from './support/navigation';
-import { addRoute } from './support/routes';
-import { exportData } from './support/settings';
 import { expect, test } from './support/test';
-import { fillWalk } from './support/walks';
-import { expectWaypointDistances, fillWaypoint } from './support/waypoints';
+import { getCenter, type Point } from './support/touch';
+import { getDistanceField } from './support/waypoints';
 
-/** Counts the rows in the database rather than on the screen, by exporting after a reload. */
-async function getStoredRowCount(
+interface DoubleTapCase {
+  name: string;
+  /** Starts on Route detail, and returns the control to tap. */
+  prepare(page: Page): Promise<Locator>;
+  expectResult(page: Page): Promise<void>;
+}
+
+/** The page's clock is paused, so the gap does not depend on the machine's load. */
+async function tapTwice(
   page: Page,
-  table: 'routes' | 'waypoints' | 'walks',
-): Promise<number> {
-  await page.reload();
-  const { text } = await exportData(page);
-  return JSON.parse(text)[table].length;
+  first: Point,
+  gapMs: number,
+  second = first,
+) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+  await page.touchscreen.tap(first.x, first.y);
+  await page.clock.runFor(gapMs);
+  await page.touchscreen.tap(second.x, second.y);
+  await page.clock.runFor(1000);
+  await page.clock.resume();
 }
 
-/** An open transaction on the preview's IndexedDB store keeps the first tap's write pending until after the second tap. */
-async function doubleTapDuringWrite(button: Locator): Promise<void> {
-  const lock = await button.page().evaluateHandle(async () => {
-    const request = indexedDB.open('keyval-store');
-    await new Promise(resolve => (request.onsuccess = resolve));
-    const store = request.result
-      .transaction('keyval', 'readwrite')
-      .objectStore('keyval');
-    const state = { isHeld: true };
-    function extendTransaction(): void {
-      if (state.isHeld) {
-        store.count().onsuccess = extendTransaction;
-      }
+function prepareButtons(
+  ...names: (string | RegExp)[]
+): DoubleTapCase['prepare'] {
+  return async page => {
+    await pressButtons(page, ...names.slice(0, -1));
+    return getButton(page, names.at(-1)!);
+  };
+}
+
+function expectHeading(name: string): DoubleTapCase['expectResult'] {
+  return page => expect(page.getByRole('heading').first()).toHaveText(name);
+}
+
+const CASES: DoubleTapCase[] = [
+  {
+    name: '"Delete route" leaves the question waiting',
+    prepare: prepareButtons('Route menu', 'Delete route'),
+    expectResult: expectHeading('Delete this route?'),
+  },
+  {
+    name: '"Keep route" closes only the question',
+    prepare: prepareButtons('Route menu', 'Delete route', 'Keep route'),
+    expectResult: expectHeading('Raven Crag horseshoe'),
+  },
+  {
+    name: 'Back leaves only one screen',
+    prepare: prepareButtons('See all', 'Back'),
+    expectResult: expectHeading('Raven Crag horseshoe'),
+  },
+  {
+    name: 'the menu button does not reach the backdrop',
+    prepare: prepareButtons('Route menu'),
+    expectResult: page => expect(getButton(page, 'Rename')).toBeVisible(),
+  },
+  {
+    name: 'a walk row opens the walk unchanged',
+    prepare: prepareButtons(/^22 Aug/),
+    expectResult: async page => {
+      await tapButton(page, 'Close');
+      await expect(getHeading(page, 'Raven Crag horseshoe')).toBeVisible();
+    },
+  },
+  {
+    name: 'a waypoint row opens the waypoint',
+    prepare: prepareButtons(/^2.6 kilometres/),
+    expectResult: page => expect(getDistanceField(page)).toBeFocused(),
+  },
+  {
+    name: '"Log walk" opens the sheet without errors',
+    prepare: prepareButtons('Log walk'),
+    expectResult: async page => {
+      await expect(getHeading(page, 'Log walk')).toBeVisible();
+      await expect(page.getByRole('alert')).toHaveCount(0);
+    },
+  },
+  {
+    name: 'Save opens nothing beneath the sheet',
+    prepare: prepareButtons(/^22 Aug/, 'Save'),
+    expectResult: expectHeading('Raven Crag horseshoe'),
+  },
+  {
+    name: 'Undo opens no row',
+    prepare: prepareButtons(/^22 Aug/, 'Delete walk', 'Undo'),
+    expectResult: expectHeading('Raven Crag horseshoe'),
+  },
+  {
+    name: '"Previous day" steps twice',
+    prepare: prepareButtons('Log walk', 'Previous day'),
+    expectResult: page =>
+      expect(getButton(page, 'Date, Fri 16 Oct')).toBeVisible(),
+  },
+];
+
+test.beforeEach(async ({ page }) => {
+  await page.clock.install();
+  await showState(page, { query: SAMPLE });
+});
+
+for (const gapMs of [50, 200, 350]) {
+  test.describe(`two taps ${gapMs} ms apart`, () => {
+    for (const { name, prepare, expectResult } of CASES) {
+      test(`on ${name}`, async ({ page }) => {
+        await searchAndOpenRoute(page, 'Raven');
+
+        await tapTwice(page, await getCenter(await prepare(page)), gapMs);
+
+        await expectResult(page);
+      });
     }
-    extendTransaction();
-    return state;
+
+    test('on Export write one file', async ({ page }) => {
+      await openTab(page, 'Settings');
+      const fileNames: string[] = [];
+      page.on('download', download =>
+        fileNames.push(download.suggestedFilename()),
+      );
+
+      await tapTwice(
+        page,
+        await getCenter(getButton(page, /^Export all data/)),
+        gapMs,
+      );
+
+      await waitForAnimations(page);
+      await expect.poll(() => fileNames).toEqual(['ridgebook-2026-10-18.json']);
+    });
   });
-
-  await button.tap();
-  await button.tap();
-
-  await lock.evaluate(state => (state.isHeld = false));
 }
 
-test.beforeEach(({ page }) => openApp(page));
+test('a quick tap elsewhere acts at once', async ({ page }) => {
+  const [totalsTab, settingsTab] = await Promise.all(
+    ['Totals', 'Settings'].map(name =>
+      getCenter(page.getByRole('tab', { name })),
+    ),
+  );
 
-test('a double tap on Save writes one route', async ({ page }) => {
-  await tapButton(page, 'New route');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Ridge loop');
+  await tapTwice(page, totalsTab, 50, settingsTab);
 
-  await doubleTapDuringWrite(getButton(page, 'Save'));
-
-  await expect(getHeading(page, 'Ridge loop')).toBeVisible();
-  expect(await getStoredRowCount(page, 'routes')).toBe(1);
-});
-
-test('a double tap on Save writes one waypoint', async ({ page }) => {
-  await addRoute(page, 'Ridge loop');
-  await tapButton(page, 'Add waypoint');
-  await fillWaypoint(page, ['0', '120']);
-
-  await doubleTapDuringWrite(getButton(page, 'Save'));
-
-  await expectWaypointDistances(page, ['0.00 km']);
-  expect(await page.getByRole('alert').count()).toBe(0);
-  expect(await getStoredRowCount(page, 'waypoints')).toBe(1);
-});
-
-test('a double tap on Save writes one walk', async ({ page }) => {
-  await addRoute(page, 'Ridge loop');
-  await tapButton(page, 'Log walk');
-  await fillWalk(page, { hours: 2, minutes: 10 });
-
-  await doubleTapDuringWrite(getButton(page, 'Save'));
-
-  await expectFigures(page, { Walked: '1 time' });
-  expect(await getStoredRowCount(page, 'walks')).toBe(1);
+  await expect(getHeading(page, 'Settings')).toBeVisible();
 });

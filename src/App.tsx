@@ -3,6 +3,7 @@ import { AppState, StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { DoubleTapGuard } from './components/common/DoubleTapGuard';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { useAppDispatch, useAppSelector } from './hooks/storeHooks';
 import { useResolvedTheme } from './hooks/useResolvedTheme';
@@ -57,9 +58,14 @@ function ThemedApp(): ReactElement {
           }
         />
         <SafeAreaProvider>
-          <ErrorBoundary renderFallback={renderErrorScreen} logError={logError}>
-            {isStarting ? <LoadingScreen /> : <RootNavigator />}
-          </ErrorBoundary>
+          <DoubleTapGuard>
+            <ErrorBoundary
+              renderFallback={renderErrorScreen}
+              logError={logError}
+            >
+              {isStarting ? <LoadingScreen /> : <RootNavigator />}
+            </ErrorBoundary>
+          </DoubleTapGuard>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ThemeContext>

@@ -77,7 +77,7 @@ export async function waitForAnimations(page: Page) {
 
 export async function showState(
   page: Page,
-  { query, prepare }: ScreenState,
+  { query, prepare }: Pick<ScreenState, 'query' | 'prepare'>,
   fontScale = 1,
 ) {
   await page.goto(

@@ -47,7 +47,10 @@ function createRestoreState(
     query,
     prepare: async page => {
       await pickRestoreFile(page, { name: 'ridgebook-2026-10-18.json', text });
-      await page.getByRole('dialog').waitFor();
+      await page
+        .getByRole('heading', { name: /restore/i })
+        .first()
+        .waitFor();
     },
   };
 }
@@ -94,10 +97,14 @@ export const TAB_STATES: ScreenState[] = [
   ),
   createTabState('delete-all-data', SAMPLE, 'Settings', /^Delete all/),
   createRestoreState('restore', '', SAMPLE_EXPORT),
+  createRestoreState('restore-nothing-new', SAMPLE, SAMPLE_EXPORT),
   createRestoreState(
-    'restore-nothing-new',
+    'restore-differences',
     SAMPLE,
-    SAMPLE_EXPORT.replace('"heightM":874', '"heightM":847'),
+    SAMPLE_EXPORT.replace('"heightM":874', '"heightM":847')
+      .replace('"durationS":17100', '"durationS":16200')
+      .replace('route-0-walk-1', 'deleted-walk')
+      .replaceAll('route-2', 'deleted-route'),
   ),
   createRestoreState(
     'restore-error',

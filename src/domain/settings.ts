@@ -1,12 +1,12 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
-const unitSystemSchema = z.enum(['metric', 'imperial']);
-const routeSortSchema = z.enum(['lastWalked', 'name', 'created']);
-const appearanceSchema = z.enum(['system', 'light', 'dark']);
+const unitSystemSchema = v.picklist(['metric', 'imperial']);
+const routeSortSchema = v.picklist(['lastWalked', 'name', 'created']);
+const appearanceSchema = v.picklist(['system', 'light', 'dark']);
 
-export type UnitSystem = z.infer<typeof unitSystemSchema>;
-export type RouteSort = z.infer<typeof routeSortSchema>;
-export type AppearanceSetting = z.infer<typeof appearanceSchema>;
+export type UnitSystem = v.InferOutput<typeof unitSystemSchema>;
+export type RouteSort = v.InferOutput<typeof routeSortSchema>;
+export type AppearanceSetting = v.InferOutput<typeof appearanceSchema>;
 
 export interface Settings {
   units: UnitSystem;
@@ -26,12 +26,10 @@ export function getDefaultSettings(usesMetricSystem: boolean): Settings {
 
 /** Each value of `input` that is missing or unreadable is taken from `defaults`. */
 export function parseSettings(input: unknown, defaults: Settings): Settings {
-  return z
-    .object({
-      units: unitSystemSchema.catch(defaults.units),
-      routeSort: routeSortSchema.catch(defaults.routeSort),
-      appearance: appearanceSchema.catch(defaults.appearance),
-    })
-    .catch(defaults)
-    .parse(input);
+  const schema = v.object({
+    units: v.fallback(unitSystemSchema, defaults.units),
+    routeSort: v.fallback(routeSortSchema, defaults.routeSort),
+    appearance: v.fallback(appearanceSchema, defaults.appearance),
+  });
+  return v.parse(v.fallback(schema, defaults), input);
 }

@@ -8,6 +8,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import type { CachedExport } from '../services/AppServices';
+import { encodeUtf8AsBase64 } from './utf8';
 
 // On Android, react-native-share's file provider serves no other private directory than the cache.
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
@@ -21,7 +22,7 @@ export async function writeExport(
   text: string,
 ): Promise<void> {
   await mkdir(EXPORT_DIRECTORY);
-  await writeFile(getExportPath(fileName), text, 'utf8');
+  await writeFile(getExportPath(fileName), encodeUtf8AsBase64(text), 'base64');
 }
 
 /** The result is discarded, because Android often reports a completed share as dismissed. */

@@ -10,6 +10,7 @@ import {
 import { Platform } from 'react-native';
 import type { FileSelection } from '../services/AppServices';
 import { logError } from './logError';
+import { decodeBase64AsUtf8 } from './utf8';
 
 const LOCAL_COPY_NAME = 'import.json';
 
@@ -63,7 +64,11 @@ export async function pickTextFile(
     const { size } = await stat(path);
     return size > maxSizeBytes
       ? { status: 'tooLarge', fileName }
-      : { status: 'read', fileName, text: await readFile(path, 'utf8') };
+      : {
+          status: 'read',
+          fileName,
+          text: decodeBase64AsUtf8(await readFile(path, 'base64')),
+        };
   } finally {
     // The system evicts a cached copy that cannot be deleted now.
     await unlink(path.slice(0, path.lastIndexOf('/'))).catch(error =>

@@ -4,6 +4,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
+import { DoubleTapOverlay } from '../components/common/DoubleTapGuard';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { AllWaypointsScreen } from '../screens/AllWaypointsScreen';
 import { DatabaseErrorScreen } from '../screens/DatabaseErrorScreen';
@@ -11,7 +12,7 @@ import { DeleteAllDataSheet } from '../screens/DeleteAllDataSheet';
 import { DeleteRouteSheet } from '../screens/DeleteRouteSheet';
 import { EditRouteSheet } from '../screens/EditRouteSheet';
 import { NewRouteSheet } from '../screens/NewRouteSheet';
-import { RestoreSheet } from '../screens/RestoreSheet';
+import { RestoreScreen } from '../screens/RestoreScreen';
 import { ReviewWalksScreen } from '../screens/ReviewWalksScreen';
 import { RouteDetailScreen } from '../screens/RouteDetailScreen';
 import { RouteMenuSheet } from '../screens/RouteMenuSheet';
@@ -42,6 +43,19 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   animationDuration: 180,
 };
 
+function renderScreenLayout({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return (
+    <>
+      {children}
+      <DoubleTapOverlay />
+    </>
+  );
+}
+
 export function RootNavigator(): ReactElement {
   const dispatch = useAppDispatch();
   const { colors, colorScheme } = useTheme();
@@ -62,7 +76,10 @@ export function RootNavigator(): ReactElement {
       theme={navigationTheme}
       onStateChange={() => dispatch(readClock())}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={renderScreenLayout}
+      >
         {isReady ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -72,6 +89,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="WalkHistory" component={WalkHistoryScreen} />
             <Stack.Screen name="ReviewWalks" component={ReviewWalksScreen} />
             <Stack.Screen name="WalkingHours" component={WalkingHoursScreen} />
+            <Stack.Screen name="Restore" component={RestoreScreen} />
             <Stack.Group screenOptions={SHEET_OPTIONS}>
               <Stack.Screen name="NewRoute" component={NewRouteSheet} />
               <Stack.Screen name="EditRoute" component={EditRouteSheet} />
@@ -82,7 +100,6 @@ export function RootNavigator(): ReactElement {
                 component={WaypointEditorSheet}
               />
               <Stack.Screen name="WalkEditor" component={WalkEditorSheet} />
-              <Stack.Screen name="Restore" component={RestoreSheet} />
               <Stack.Screen
                 name="DeleteAllData"
                 component={DeleteAllDataSheet}

@@ -17,6 +17,7 @@ export type StackParams = {
   WalkHistory: RouteIdParam;
   ReviewWalks: RouteIdParam;
   WalkingHours: undefined;
+  Restore: undefined;
   DatabaseError: undefined;
 
   NewRoute: undefined;
@@ -26,7 +27,6 @@ export type StackParams = {
   /** Without `waypointId` or `walkId`, the sheet adds a new one. */
   WaypointEditor: RouteIdParam & { waypointId?: string };
   WalkEditor: RouteIdParam & { walkId?: string };
-  Restore: undefined;
   DeleteAllData: undefined;
   StartOver: undefined;
 };

@@ -27,21 +27,21 @@ export function AllWaypointsScreen({
   route: { params },
 }: ScreenProps<'AllWaypoints'>): ReactElement {
   const { route, waypoints } = useRouteRecord(params.routeId);
-  const { formatCount, distanceUnit } = useFormatter();
+  const { formatCount, distanceUnit, separators } = useFormatter();
   const { isStacked } = useScreenLayout();
   const actions = useWaypointActions();
   const stats = getProfileStats(waypoints);
   const listRef = useRef<FlashListRef<Waypoint>>(null);
   const [distanceText, setDistanceText] = useState('');
   const distanceError = /\d/.test(distanceText)
-    ? parseLength(distanceText, distanceUnit, '').error
+    ? parseLength(distanceText, distanceUnit, separators, '').error
     : undefined;
 
   useAnnouncement(distanceError);
 
   function scrollToDistance(text: string): void {
     setDistanceText(text);
-    const distanceM = parseLength(text, distanceUnit, '').value;
+    const distanceM = parseLength(text, distanceUnit, separators, '').value;
     if (distanceM !== undefined) {
       const index = Math.min(
         findInsertionIndex(waypoints, distanceM),

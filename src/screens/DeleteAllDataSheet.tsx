@@ -9,12 +9,15 @@ import { useExclusiveTask } from '../hooks/useExclusiveTask';
 import { popToRoutes } from '../navigation/navigationActions';
 import { exportAllData } from '../store/exportThunks';
 import { deleteAllData } from '../store/resetThunks';
-import { selectHasRoutes } from '../store/selectors';
+import { selectHasCachedExport, selectHasRoutes } from '../store/selectors';
 
 export function DeleteAllDataSheet(): ReactElement {
   const dispatch = useAppDispatch();
   const dataSummary = useDataSummary();
   const hasRoutes = useAppSelector(selectHasRoutes);
+  const exportNote = useAppSelector(selectHasCachedExport)
+    ? ' The copy of your recent export stays in the app for a day, so that it can finish sending.'
+    : '';
   const { isRunning, runTask } = useExclusiveTask();
 
   return (
@@ -24,7 +27,7 @@ export function DeleteAllDataSheet(): ReactElement {
       onConfirm={() => dispatch(deleteAllData())}
       getCloseAction={popToRoutes}
     >
-      <AppText color="onSurfaceMuted">{`This removes ${dataSummary} from this phone, and resets your settings. It can't be undone.`}</AppText>
+      <AppText color="onSurfaceMuted">{`This removes ${dataSummary} from this phone, and resets your settings. It can't be undone.${exportNote}`}</AppText>
       {hasRoutes && (
         <Button
           label="Export first"

@@ -1,7 +1,8 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
+import { ChangeRow } from '../components/common/ChangeRow';
 import { EmptyMessage } from '../components/common/EmptyMessage';
 import { getGroupPosition } from '../components/common/GroupedRow';
 import { RidgeIllustration } from '../components/common/illustrations';
@@ -9,51 +10,38 @@ import { Screen } from '../components/common/Screen';
 import { SectionHeader } from '../components/common/SectionHeader';
 import { StackHeader } from '../components/common/StackHeader';
 import { VirtualList } from '../components/common/VirtualList';
-import { OutdatedWalkRow } from '../components/walks/OutdatedWalkRow';
+import { formatDate } from '../domain/format/dates';
+import { describeSnapshotChanges } from '../domain/walks/snapshotChanges';
 import { findOutdatedWalks, takeSnapshot } from '../domain/walks/snapshots';
 import { useSubmission } from '../hooks/forms/useSubmission';
 import { useAppDispatch } from '../hooks/storeHooks';
 import { useFormatter } from '../hooks/useFormatter';
 import { useRouteRecord } from '../hooks/useRouteRecord';
+import { useSelection } from '../hooks/useSelection';
+import { useToday } from '../hooks/useToday';
 import type { ScreenProps } from '../navigation/routeParams';
 import { getProfileStats } from '../store/memoizedFunctions';
 import { retakeSnapshots } from '../store/walkThunks';
-
-function toggleMember(ids: ReadonlySet<string>, id: string): Set<string> {
-  const result = new Set(ids);
-  return result.delete(id) ? result : result.add(id);
-}
 
 export function ReviewWalksScreen({
   route: { params },
 }: ScreenProps<'ReviewWalks'>): ReactElement {
   const dispatch = useAppDispatch();
-  const { formatCount } = useFormatter();
+  const formatter = useFormatter();
+  const { formatCount } = formatter;
+  const today = useToday();
   const { route, waypoints, walks } = useRouteRecord(params.routeId);
   const { isRunning, saveAndClose } = useSubmission();
   const stats = getProfileStats(waypoints);
-  const currentSnapshot = useMemo(() => takeSnapshot(stats), [stats]);
   const outdatedWalks = useMemo(
     () => findOutdatedWalks(walks, stats),
     [walks, stats],
   );
 
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
-    new Set(),
+  const { selectedKeys, toggleKey, toggleAllLink } = useSelection(
+    outdatedWalks.map(walk => walk.id),
   );
-  const toggleWalk = useCallback(
-    (walkId: string) => setSelectedIds(ids => toggleMember(ids, walkId)),
-    [],
-  );
-  const selectedWalks = outdatedWalks.filter(walk => selectedIds.has(walk.id));
-  const selectionLink =
-    selectedWalks.length === outdatedWalks.length
-      ? { label: 'Select none', onPress: () => setSelectedIds(new Set()) }
-      : {
-          label: 'Select all',
-          onPress: () =>
-            setSelectedIds(new Set(outdatedWalks.map(walk => walk.id))),
-        };
+  const selectedWalks = outdatedWalks.filter(walk => selectedKeys.has(walk.id));
 
   const header = <StackHeader title="Review walks" subtitle={route.name} />;
   if (outdatedWalks.length === 0) {
@@ -81,7 +69,9 @@ export function ReviewWalksScreen({
           isDisabled={selectedWalks.length === 0}
           isBusy={isRunning}
           onPress={() =>
-            saveAndClose(() => dispatch(retakeSnapshots(route.id, selectedIds)))
+            saveAndClose(() =>
+              dispatch(retakeSnapshots(route.id, selectedKeys)),
+            )
           }
         />
       }
@@ -98,19 +88,30 @@ export function ReviewWalksScreen({
             </AppText>
             <SectionHeader
               title={formatCount(outdatedWalks.length, 'walk')}
-              link={selectionLink}
+              link={toggleAllLink}
             />
           </View>
         }
-        renderItem={({ item, index }) => (
-          <OutdatedWalkRow
-            walk={item}
-            currentSnapshot={currentSnapshot}
-            isSelected={selectedIds.has(item.id)}
-            onToggle={toggleWalk}
-            {...getGroupPosition(index, outdatedWalks.length)}
-          />
-        )}
+        renderItem={({ item: walk, index }) => {
+          const date = formatDate(walk.date, today);
+          const duration = formatter.formatWalkTime(walk.durationS);
+          return (
+            <ChangeRow
+              title={{
+                text: `${date} · ${duration.text}`,
+                spoken: `${date}, ${duration.spoken}`,
+              }}
+              changes={describeSnapshotChanges(
+                walk,
+                takeSnapshot(stats),
+                formatter,
+              )}
+              isChecked={selectedKeys.has(walk.id)}
+              onToggle={() => toggleKey(walk.id)}
+              {...getGroupPosition(index, outdatedWalks.length)}
+            />
+          );
+        }}
       />
     </Screen>
   );

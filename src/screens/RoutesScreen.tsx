@@ -2,6 +2,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
   useCallback,
+  useEffect,
   useMemo,
   useRef,
   useState,
@@ -52,6 +53,12 @@ function RouteBrowser(): ReactElement {
     () => searchRoutes(sortedRecords, query),
     [sortedRecords, query],
   );
+
+  // An old search would hide a route that was just created, renamed or restored.
+  const routeWriteCount = useAppSelector(
+    state => state.session.routeWriteCount,
+  );
+  useEffect(() => setQuery(''), [routeWriteCount]);
 
   const listRef = useRef<FlashListRef<RouteRecord>>(null);
   useScrollToTop(listRef);

@@ -18,7 +18,7 @@ import { useDataSummary } from '../hooks/useDataSummary';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';
 import { exportAllData } from '../store/exportThunks';
 import { pickRestoreFile } from '../store/restoreThunks';
-import { selectHasRoutes } from '../store/selectors';
+import { selectHasCachedExport, selectHasRoutes } from '../store/selectors';
 import { saveSettings } from '../store/settingsThunks';
 import { LAYOUT } from '../styles/layout';
 
@@ -28,6 +28,7 @@ export function SettingsScreen(): ReactElement {
   const settings = useAppSelector(state => state.settings);
   const dataSummary = useDataSummary();
   const hasRoutes = useAppSelector(selectHasRoutes);
+  const hasCachedExport = useAppSelector(selectHasCachedExport);
   const exportTask = useExclusiveTask();
   const restoreTask = useExclusiveTask();
 
@@ -52,7 +53,6 @@ export function SettingsScreen(): ReactElement {
               subtitle: hasRoutes
                 ? `${dataSummary} as a JSON file`
                 : 'Nothing to export yet',
-              // An empty export would replace today's cached one, which can be the only copy of deleted data.
               isDisabled: !hasRoutes,
               isBusy: exportTask.isRunning,
               onPress: () =>
@@ -68,7 +68,9 @@ export function SettingsScreen(): ReactElement {
             {
               icon: TrashIcon,
               title: 'Delete all data',
-              subtitle: 'Removes everything from this phone',
+              subtitle: hasCachedExport
+                ? 'Removes everything but your recent export, which stays for a day'
+                : 'Removes everything from this phone',
               color: 'danger',
               onPress: () => navigation.navigate('DeleteAllData'),
             },

@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProfileChart } from '../components/charts/ProfileChart';
+import { ProfilePlaceholder } from '../components/charts/ProfilePlaceholder';
 import { AppText } from '../components/common/AppText';
 import { getGroupPosition } from '../components/common/GroupedRow';
 import { Screen } from '../components/common/Screen';
@@ -9,7 +10,10 @@ import { Surface } from '../components/common/Surface';
 import { VirtualList } from '../components/common/VirtualList';
 import { HeightChangeTiles } from '../components/figures/HeightChangeTiles';
 import { SlopeRow } from '../components/routes/SlopeRow';
-import { describeProfile } from '../domain/routes/profileText';
+import {
+  describeProfile,
+  describeRoundingGaps,
+} from '../domain/routes/profileText';
 import { summarizeSlopes, type Slope } from '../domain/routes/slopes';
 import { useProfileChartLayout } from '../hooks/useChartLayout';
 import { useFormatter } from '../hooks/useFormatter';
@@ -45,8 +49,20 @@ export function SlopesScreen({
     [],
   );
 
+  const header = <StackHeader title="Ascent and descent" />;
+  if (!stats.hasProfile) {
+    return (
+      <Screen header={header}>
+        <Surface style={styles.chart}>
+          <ProfilePlaceholder />
+        </Surface>
+      </Screen>
+    );
+  }
+
+  const roundingNote = describeRoundingGaps(slopes, formatter);
   return (
-    <Screen header={<StackHeader title="Ascent and descent" />}>
+    <Screen header={header}>
       <Surface
         accessible
         role="img"
@@ -74,6 +90,13 @@ export function SlopesScreen({
             </AppText>
           </View>
         }
+        ListFooterComponent={
+          roundingNote === '' ? null : (
+            <AppText variant="secondary" style={styles.note}>
+              {roundingNote}
+            </AppText>
+          )
+        }
         renderItem={({ item, index }) => (
           <SlopeRow
             slope={item}
@@ -91,5 +114,6 @@ export function SlopesScreen({
 
 const styles = StyleSheet.create({
   chart: { marginHorizontal: SCREEN_MARGIN, marginBottom: SPACING.md },
+  note: { paddingTop: SPACING.md },
   listHeader: { paddingBottom: SPACING.md },
 });

@@ -1,13 +1,13 @@
+import { groups } from 'd3-array';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { Button } from '../components/common/Button';
 import { EmptyMessage } from '../components/common/EmptyMessage';
-import type { GroupPosition } from '../components/common/GroupedRow';
+import { GroupedList } from '../components/common/GroupedList';
 import { FootprintsIcon } from '../components/common/icons';
 import { RidgeIllustration } from '../components/common/illustrations';
 import { Screen } from '../components/common/Screen';
 import { SectionHeader } from '../components/common/SectionHeader';
 import { StackHeader } from '../components/common/StackHeader';
-import { VirtualList } from '../components/common/VirtualList';
 import { HistoryStrip } from '../components/walks/HistoryStrip';
 import { WalkRow } from '../components/walks/WalkRow';
 import type { Walk } from '../domain/entities';
@@ -17,22 +17,13 @@ import { useRouteRecord } from '../hooks/useRouteRecord';
 import type { ScreenProps } from '../navigation/routeParams';
 import { getWalkHistory } from '../store/memoizedFunctions';
 
-type HistoryItem =
-  | { type: 'year'; key: string }
-  | { type: 'walk'; key: string; walk: Walk; position: GroupPosition };
-
-function addYearHeadings(walks: readonly Walk[]): HistoryItem[] {
-  const years = walks.map(walk => getYear(walk.date));
-  return walks.flatMap((walk, index): HistoryItem[] => {
-    const position = {
-      isFirst: years[index] !== years[index - 1],
-      isLast: years[index] !== years[index + 1],
-    };
-    const row: HistoryItem = { type: 'walk', key: walk.id, walk, position };
-    return position.isFirst
-      ? [{ type: 'year', key: years[index] }, row]
-      : [row];
-  });
+function groupByYear(
+  walks: readonly Walk[],
+): { year: string; items: Walk[] }[] {
+  return groups(walks, walk => getYear(walk.date)).map(([year, items]) => ({
+    year,
+    items,
+  }));
 }
 
 export function WalkHistoryScreen({
@@ -42,7 +33,7 @@ export function WalkHistoryScreen({
   const { routeId } = params;
   const { route, walks } = useRouteRecord(routeId);
   const history = getWalkHistory(walks);
-  const items = useMemo(() => addYearHeadings(walks), [walks]);
+  const years = useMemo(() => groupByYear(walks), [walks]);
   const openWalk = useCallback(
     (walk: Walk) =>
       navigation.navigate('WalkEditor', { routeId, walkId: walk.id }),
@@ -67,23 +58,18 @@ export function WalkHistoryScreen({
           message="Log a walk to start this route's history."
         />
       ) : (
-        <VirtualList
-          data={items}
-          keyExtractor={item => `${item.type}-${item.key}`}
-          getItemType={item => item.type}
-          ListHeaderComponent={<HistoryStrip history={history} hasTotalHours />}
-          renderItem={({ item }) =>
-            item.type === 'year' ? (
-              <SectionHeader title={item.key} />
-            ) : (
-              <WalkRow
-                walk={item.walk}
-                isFastest={isMarkedFastest(item.walk, history)}
-                onPress={openWalk}
-                {...item.position}
-              />
-            )
-          }
+        <GroupedList
+          groups={years}
+          header={<HistoryStrip history={history} hasTotalHours />}
+          renderHeading={({ year }) => <SectionHeader title={year} />}
+          renderItem={(walk: Walk, position) => (
+            <WalkRow
+              walk={walk}
+              isFastest={isMarkedFastest(walk, history)}
+              onPress={openWalk}
+              {...position}
+            />
+          )}
         />
       )}
     </Screen>

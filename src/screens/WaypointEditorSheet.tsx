@@ -87,6 +87,7 @@ export function WaypointEditorSheet({
     const nextButton = (
       <Button
         label="Save and add next"
+        isRepeatable
         onPress={saveAndContinue}
         style={[buttonStyle, LAYOUT.shrink]}
       />

@@ -35,7 +35,7 @@ export interface FileService {
   shareExport(fileName: string): Promise<void>;
   deleteExport(fileName: string): Promise<void>;
   listExports(): Promise<CachedExport[]>;
-  /** Opens the system file picker and reads the chosen file as UTF-8. */
+  /** Opens the system file picker and reads the chosen file. Rejects with a `URIError` if it is not UTF-8. */
   pickTextFile(maxSizeBytes: number): Promise<FileSelection>;
 }
 

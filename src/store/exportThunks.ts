@@ -3,37 +3,46 @@ import {
   serializeExport,
 } from '../domain/export/exportFile';
 import { toDataSet } from '../domain/routeRecord';
+import { cachedExportDeleted, cachedExportsFound } from './sessionSlice';
 import type { AppThunk } from './store';
 import { showWarning } from './toastSlice';
 
 /** The app that received an export can still be reading it after the share sheet has closed. */
 const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1000;
 
+function deleteCachedExport(fileName: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    await services.files.deleteExport(fileName);
+    dispatch(cachedExportDeleted(fileName));
+  };
+}
+
 /** Resolves once the file is written. It does not await the share sheet, which may never settle. */
-export function exportAllData(): AppThunk<Promise<void>> {
-  return async (
-    dispatch,
-    getState,
-    { services: { files, getCurrentTime, logError } },
-  ) => {
-    const { records, settings } = getState();
-    const exportedAt = getCurrentTime();
-    const fileName = getExportFileName(exportedAt);
+function shareAsFile(
+  extension: 'json',
+  createText: (exportedAt: Date) => string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    const { files, logError } = services;
+    const exportedAt = services.getCurrentTime();
+    const fileName = getExportFileName(
+      exportedAt,
+      extension,
+      getState().session.cachedExportNames,
+    );
 
     async function reportFailure(error: unknown): Promise<void> {
-      logError('exportAllData', error);
+      logError('shareAsFile', error);
       dispatch(showWarning("Couldn't export — try again"));
       // A file that cannot be deleted now expires like any other.
-      await files
-        .deleteExport(fileName)
-        .catch(deleteError => logError('deleteExport', deleteError));
+      await dispatch(deleteCachedExport(fileName)).catch(deleteError =>
+        logError('deleteExport', deleteError),
+      );
     }
 
     try {
-      await files.writeExport(
-        fileName,
-        serializeExport({ dataSet: toDataSet(records), settings }, exportedAt),
-      );
+      dispatch(cachedExportsFound([fileName]));
+      await files.writeExport(fileName, createText(exportedAt));
       files.shareExport(fileName).catch(reportFailure);
     } catch (error) {
       await reportFailure(error);
@@ -41,18 +50,30 @@ export function exportAllData(): AppThunk<Promise<void>> {
   };
 }
 
+export function exportAllData(): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const { records, settings } = getState();
+    return dispatch(
+      shareAsFile('json', exportedAt =>
+        serializeExport({ dataSet: toDataSet(records), settings }, exportedAt),
+      ),
+    );
+  };
+}
+
 export function deleteExpiredExports(): AppThunk<Promise<void>> {
   return async (
-    _dispatch,
+    dispatch,
     _getState,
     { services: { files, getCurrentTime } },
   ) => {
+    const cachedExports = await files.listExports();
+    dispatch(cachedExportsFound(cachedExports.map(({ fileName }) => fileName)));
     const expiryTimeMs = getCurrentTime().getTime() - EXPORT_RETENTION_MS;
-    const expiredExports = (await files.listExports()).filter(
-      ({ modifiedAt }) => modifiedAt.getTime() <= expiryTimeMs,
-    );
     await Promise.all(
-      expiredExports.map(({ fileName }) => files.deleteExport(fileName)),
+      cachedExports
+        .filter(({ modifiedAt }) => modifiedAt.getTime() <= expiryTimeMs)
+        .map(({ fileName }) => dispatch(deleteCachedExport(fileName))),
     );
   };
 }

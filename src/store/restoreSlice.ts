@@ -1,27 +1,20 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { DataSet } from '../domain/entities';
-import type { RestorePlan } from '../domain/export/restorePlan';
+import type { ExportContent } from '../domain/export/exportFile';
 import type { Result } from '../domain/Result';
-import type { Settings } from '../domain/settings';
 
-export interface RestorePreview extends RestorePlan {
-  rowCounts: Record<keyof DataSet, number>;
-  /** `null` when the phone has routes, and so keeps its own settings. */
-  settings: Settings | null;
-}
-
-/** The file that the restore sheet shows. */
-export interface PendingRestore {
+/** The file that the restore screen shows. */
+export interface RestoreFile {
   fileName: string;
-  preview: Result<RestorePreview>;
+  content: Result<ExportContent>;
 }
 
 export const restoreSlice = createSlice({
   name: 'restore',
-  initialState: null as PendingRestore | null,
+  initialState: null as RestoreFile | null,
   reducers: {
-    restoreFileRead: (_state, { payload }: PayloadAction<PendingRestore>) =>
-      payload,
+    // Immer does not descend into a frozen object, which saves freezing every row.
+    restoreFileRead: (_state, { payload }: PayloadAction<RestoreFile>) =>
+      Object.freeze(payload),
     restoreClosed: () => null,
   },
 });

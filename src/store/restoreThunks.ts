@@ -1,88 +1,85 @@
-import { parseExport } from '../domain/export/exportFile';
+import { parseExport, type ExportContent } from '../domain/export/exportFile';
 import { planRestore } from '../domain/export/restorePlan';
 import { MAX_EXPORT_MEGABYTES } from '../domain/limits';
-import type { Result } from '../domain/Result';
+import type { Settings } from '../domain/settings';
+import type { AppServices } from '../services/AppServices';
 import { commitWrite, type WriteThunk } from './commitWrite';
-import { restoreFileRead, type RestorePreview } from './restoreSlice';
+import { restoreFileRead, type RestoreFile } from './restoreSlice';
+import { selectHasRoutes } from './selectors';
 import { saveSettings } from './settingsThunks';
-import type { AppThunk, RootState } from './store';
-import { showSuccess, showWarning } from './toastSlice';
-import { undoWithdrawn } from './undoSlice';
+import type { AppThunk } from './store';
+import { showWarning } from './toastSlice';
 
 const MAX_EXPORT_BYTES = MAX_EXPORT_MEGABYTES * 1024 * 1024;
 
-function createPreview(
-  text: string,
-  { records, settings }: RootState,
-  createId: () => string,
-): Result<RestorePreview> {
-  const { value: content, error } = parseExport(text, settings);
-  if (error !== undefined) {
-    return { error };
-  }
-  const { routes, waypoints, walks } = content.dataSet;
-  return {
-    value: {
-      ...planRestore(content.dataSet, records, createId),
-      rowCounts: {
-        routes: routes.length,
-        waypoints: waypoints.length,
-        walks: walks.length,
+/** Resolves with `null` when the user cancels. */
+async function readExport(
+  { files, logError }: AppServices,
+  defaultSettings: Settings,
+): Promise<RestoreFile | null> {
+  try {
+    const selection = await files.pickTextFile(MAX_EXPORT_BYTES);
+    if (selection.status === 'cancelled') {
+      return null;
+    }
+    return {
+      fileName: selection.fileName,
+      content:
+        selection.status === 'tooLarge'
+          ? {
+              error: `The file is larger than the ${MAX_EXPORT_MEGABYTES} MB that Ridgebook can restore.`,
+            }
+          : parseExport(selection.text, defaultSettings, logError),
+    };
+  } catch (error) {
+    logError('pickRestoreFile', error);
+    return {
+      fileName: 'Unreadable file',
+      content: {
+        error:
+          error instanceof URIError
+            ? "This file isn't UTF-8 text. Use the export as Ridgebook wrote it, or save it again as UTF-8."
+            : "The file couldn't be read. It may be empty, or not on this phone yet.",
       },
-      settings: records.length === 0 ? content.settings : null,
-    },
-  };
+    };
+  }
 }
 
-/** Stores the chosen file's preview or its error. Resolves with `false` when the user cancels. */
+/** Stores the chosen file's content or its error. Resolves with `false` when the user cancels. */
 export function pickRestoreFile(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
-    const selection = await services.files
-      .pickTextFile(MAX_EXPORT_BYTES)
-      .catch(error => {
-        services.logError('pickRestoreFile', error);
-        return null;
-      });
-    if (selection === null) {
-      const error =
-        "The file couldn't be read. It may be empty, or not on this phone yet.";
-      dispatch(
-        restoreFileRead({ fileName: 'Unreadable file', preview: { error } }),
-      );
-      return true;
+    const file = await readExport(services, getState().settings);
+    if (file !== null) {
+      dispatch(restoreFileRead(file));
     }
-    if (selection.status === 'cancelled') {
-      return false;
-    }
-    // An Undo that is still on offer would outdate the preview.
-    dispatch(undoWithdrawn());
-    const preview =
-      selection.status === 'tooLarge'
-        ? {
-            error: `The file is larger than the ${MAX_EXPORT_MEGABYTES} MB that Ridgebook can restore.`,
-          }
-        : createPreview(selection.text, getState(), services.createId);
-    dispatch(restoreFileRead({ fileName: selection.fileName, preview }));
-    return true;
+    return file !== null;
   };
 }
 
-export function applyRestore({
-  additions,
-  settings,
-}: RestorePreview): WriteThunk {
-  return async dispatch => {
+/** The file's settings apply only to a phone that had no routes. */
+export function applyRestore(
+  { dataSet, settings }: ExportContent,
+  selectedKeys: ReadonlySet<string>,
+): WriteThunk {
+  return async (dispatch, getState) => {
+    const hadRoutes = selectHasRoutes(getState());
     const isCommitted = await dispatch(
-      commitWrite('applyRestore', () => ({ value: { added: additions } })),
+      commitWrite('applyRestore', ({ records, createId }) => ({
+        value: {
+          ...planRestore(dataSet, records, selectedKeys, createId),
+          message: 'Your export has been restored',
+        },
+      })),
     );
-    if (isCommitted) {
-      const areSettingsSaved = await dispatch(saveSettings(settings ?? {}));
+    if (
+      isCommitted &&
+      !hadRoutes &&
+      !(await dispatch(saveSettings(settings)))
+    ) {
       dispatch(
-        areSettingsSaved
-          ? showSuccess('Your export has been restored')
-          : showWarning(
-              "Your routes and walks have been restored, but your settings couldn't be",
-            ),
+        showWarning(
+          "Your routes and walks have been restored, but your settings couldn't be",
+        ),
       );
     }
     return isCommitted;

@@ -62,3 +62,7 @@ export function selectWalkCount(state: RootState): number {
     0,
   );
 }
+
+export function selectHasCachedExport(state: RootState): boolean {
+  return state.session.cachedExportNames.length > 0;
+}

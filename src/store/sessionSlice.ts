@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocalDate } from '../domain/entities';
+import { changeCommitted } from './recordsSlice';
 
 export type DatabaseStatus = 'opening' | 'ready' | 'failed' | 'newerSchema';
 
@@ -12,6 +13,10 @@ interface SessionState {
   today: LocalDate;
   /** The waypoint editor's km | m switch. */
   isDistanceTypedInMetres: boolean;
+  /** The exports in the app's cache. */
+  cachedExportNames: string[];
+  /** Counts the writes that added or changed a route. */
+  routeWriteCount: number;
 }
 
 const initialState: SessionState = {
@@ -20,6 +25,8 @@ const initialState: SessionState = {
   openFailureCount: 0,
   today: '',
   isDistanceTypedInMetres: false,
+  cachedExportNames: [],
+  routeWriteCount: 0,
 };
 
 export const sessionSlice = createSlice({
@@ -40,6 +47,16 @@ export const sessionSlice = createSlice({
     clockRead(state, { payload: today }: PayloadAction<LocalDate>) {
       state.today = today;
     },
+    cachedExportsFound(state, { payload: names }: PayloadAction<string[]>) {
+      state.cachedExportNames = Array.from(
+        new Set([...state.cachedExportNames, ...names]),
+      );
+    },
+    cachedExportDeleted(state, { payload: name }: PayloadAction<string>) {
+      state.cachedExportNames = state.cachedExportNames.filter(
+        other => other !== name,
+      );
+    },
     distanceInputUnitChanged(
       state,
       { payload: isInMetres }: PayloadAction<boolean>,
@@ -47,11 +64,19 @@ export const sessionSlice = createSlice({
       state.isDistanceTypedInMetres = isInMetres;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(changeCommitted, (state, { payload }) => {
+      if (payload.added?.routes?.length) {
+        state.routeWriteCount += 1;
+      }
+    }),
 });
 
 export const {
   settingsLoaded,
   databaseOpenFinished,
   clockRead,
+  cachedExportsFound,
+  cachedExportDeleted,
   distanceInputUnitChanged,
 } = sessionSlice.actions;

@@ -45,7 +45,7 @@ export async function readDir(
 
 export async function readFile(
   path: string,
-  encoding: 'utf8',
+  encoding: 'base64',
 ): Promise<string> {
   return fs.readFileSync(stripScheme(path), encoding);
 }
@@ -62,7 +62,7 @@ export async function unlink(path: string): Promise<void> {
 export async function writeFile(
   path: string,
   text: string,
-  encoding: 'utf8',
+  encoding: 'base64',
 ): Promise<void> {
   fs.writeFileSync(stripScheme(path), text, encoding);
 }

@@ -24,7 +24,7 @@ const nativePicker = TurboModuleRegistry.getEnforcing(
 // The space is percent-encoded in the URI that the picker returns.
 const COPY_DIRECTORY = `${CachesDirectoryPath}/local copy`;
 
-function chooseFile(text: string, size: number | null = null): void {
+function chooseFile(text: string | Buffer, size: number | null = null): void {
   nativePicker.pick.mockResolvedValue([
     { uri: 'content://documents/7', name: 'My walks.json', size },
   ]);
@@ -52,6 +52,20 @@ test("returns the chosen file's name and text", async () => {
     text: '{"name":"Ötscher 🥾"}',
   });
 });
+
+test.each(['latin1', 'utf16le'] as const)(
+  'a file saved as %s rejects with a URIError',
+  async encoding => {
+    chooseFile(
+      Buffer.from(
+        `${encoding === 'utf16le' ? '\ufeff' : ''}{"name":"Ötscher"}`,
+        encoding,
+      ),
+    );
+
+    await expect(pickTextFile(100)).rejects.toThrow(URIError);
+  },
+);
 
 test('reads a file of exactly the maximum size', async () => {
   chooseFile('1234', 4);

@@ -118,6 +118,24 @@ test('a double tap on Save and add next writes one row', async () => {
   expect(getAlerts()).toEqual([]);
 });
 
+test('Save closes the emptied form after Save and add next', async () => {
+  await typeWaypoint();
+  await pressButton('Save and add next');
+
+  await pressButton('Save');
+
+  expect(queryHeading('Ridge loop')).toBeOnTheScreen();
+});
+
+test('a later tap on Save and add next shows no errors on the emptied form', async () => {
+  await typeWaypoint();
+  await pressButton('Save and add next');
+
+  await pressButton('Save and add next');
+
+  expect(getAlerts()).toEqual([]);
+});
+
 describe('while the write of Save and add next is pending', () => {
   async function typeDuringWrite() {
     const { database } = await typeWaypoint();

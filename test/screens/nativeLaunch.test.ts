@@ -1,9 +1,8 @@
-import { renderAsync, screen } from '@testing-library/react-native';
-import { createElement } from 'react';
 import { PermissionsAndroid, Platform } from 'react-native';
-import { App } from '../../src/App';
 import { createNativeServices } from '../../src/native/nativeServices';
 import { setUpPhoneDatabase } from '../native/phoneDatabase';
+import { advanceTime, launchApp } from '../support/renderApp';
+import { queryHeading } from '../support/screenQueries';
 
 jest.mock('@react-native-documents/picker', () => ({ errorCodes: {} }));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
@@ -18,9 +17,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 const phone = setUpPhoneDatabase(Platform.OS);
 
-// The fake SQLite module calls back on real timers.
-beforeAll(() => jest.useRealTimers());
-
 test("a fresh install on the phone's own services requests no permission", async () => {
   const permissionRequests = [
     jest.spyOn(PermissionsAndroid, 'request'),
@@ -28,10 +24,12 @@ test("a fresh install on the phone's own services requests no permission", async
   ];
   const services = createNativeServices();
 
-  await renderAsync(createElement(App, { services }));
-  await screen.findByText('No routes yet', {}, { timeout: 60_000 });
+  await launchApp(services);
+  // The fake SQLite module takes one real event loop turn for each statement.
+  while (queryHeading('No routes yet') === null) {
+    await advanceTime(1);
+  }
 
   expect(phone.sqlite.isOpen()).toBe(true);
   expect(permissionRequests.flatMap(spy => spy.mock.calls)).toEqual([]);
-  await services.database.archiveDatabase();
 });

@@ -1,14 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { buildWaypoint, buildWaypoints } from '../support/factories';
-import { onCommit } from '../support/renderApp';
+import { advanceTime, onCommit } from '../support/renderApp';
 import {
   findRenderedElements,
   getFieldValue,
   getFigure,
   getTexts,
+  getWaypointRows,
   queryDrawing,
+  queryHeading,
 } from '../support/screenQueries';
-import { performPan, pressButton, pressCheckbox } from '../support/userActions';
+import {
+  performAccessibilityAction,
+  performPan,
+  pressButton,
+  pressCheckbox,
+} from '../support/userActions';
 import { addWaypoints, renderRouteDetail } from '../support/userFlows';
 
 /** Positions on a 390 pt phone near the waypoints at 0, 2, 4 and 8 km. */
@@ -183,4 +190,33 @@ describe('Ascent and descent', () => {
 
     expect(queryDrawing('highlighted-slope')).toBeNull();
   });
+});
+
+test('Ascent and descent shows the placeholder when its route loses its profile', async () => {
+  const { database } = await renderRouteDetail({
+    waypoints: buildWaypoints({ heightsM: [100, 400] }),
+  });
+  const resumeWrites = database.suspendWrites();
+  await performAccessibilityAction(getWaypointRows()[1], 'delete');
+  await pressButton(/^Ascent \d/);
+
+  resumeWrites();
+  await advanceTime();
+
+  expect(queryHeading('Ascent and descent')).toBeOnTheScreen();
+  expect(screen.getByText(/^No profile yet/)).toBeOnTheScreen();
+});
+
+test('Ascent and descent says when the rounded climbs miss the ascent', async () => {
+  await renderRouteDetail({
+    waypoints: buildWaypoints({ heightsM: [100, 110.4, 100.4, 110.8] }),
+  });
+
+  await pressButton(/^Ascent \d/);
+
+  expect(
+    screen.getByText(
+      'Each climb is rounded, so they add up to 1 m less than the total ascent.',
+    ),
+  ).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildRoute, buildWalk, buildWaypoint } from '../support/factories';
+import { renderApp } from '../support/renderApp';
 import {
   getAlerts,
   getFigure,
@@ -184,4 +185,21 @@ describe('route transforms', () => {
       ).toBeDisabled();
     },
   );
+});
+
+test("the title of a long route's copy keeps its end", async () => {
+  await renderApp({
+    routes: [
+      buildRoute({
+        name: 'The long way round by the reservoir and the quarry',
+      }),
+    ],
+  });
+  await pressButton(/^The long way/);
+
+  await selectMenuItem(/^Duplicate/);
+
+  expect(
+    screen.getByText(/^The long way.*….*quarry \(copy\)$/),
+  ).toBeOnTheScreen();
 });

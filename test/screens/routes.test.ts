@@ -6,6 +6,7 @@ import {
   getAlerts,
   getLabel,
   getTexts,
+  queryButton,
   queryDrawing,
   queryHeading,
   sortByListPosition,
@@ -14,6 +15,7 @@ import { enterText, pressButton, pressRadio } from '../support/userActions';
 import {
   addRoute,
   addWaypoints,
+  buildRidgeLoop,
   buildWalkedRidgeLoop,
   logWalk,
   openRoute,
@@ -196,4 +198,14 @@ describe('New route', () => {
     expect(getAlerts()).toEqual([message]);
     expect(database.getDataSet().routes).toEqual([]);
   });
+});
+
+test('an old search does not hide a new route', async () => {
+  await renderApp(buildRidgeLoop());
+  await enterText('Search routes', 'ridge');
+
+  await addRoute('Glen');
+  await pressButton('Back');
+
+  expect(queryButton(/^Glen, /)).toBeOnTheScreen();
 });

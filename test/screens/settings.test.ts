@@ -208,3 +208,13 @@ describe('Delete all data', () => {
     expect(getAlerts()).toEqual(["Couldn't delete your data — try again"]);
   });
 });
+
+test('after an export, Delete all data says that its copy stays', async () => {
+  await renderTab('Settings', buildRidgeLoop());
+
+  await pressButton('Export all data');
+
+  expect(
+    queryButton(/^Delete all data, .*export, which stays for a day/),
+  ).toBeOnTheScreen();
+});

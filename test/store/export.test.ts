@@ -1,6 +1,7 @@
 import { exportAllData } from '../../src/store/exportThunks';
 import { deleteAllData } from '../../src/store/resetThunks';
 import { startApp } from '../../src/store/startupThunks';
+import { createAppStore } from '../../src/store/store';
 import {
   CURRENT_TIME,
   RIDGE_LOOP,
@@ -87,6 +88,30 @@ test.each(['writeExport', 'shareExport'] as const)(
     expect(listCachedFileNames()).toEqual([]);
   },
 );
+
+describe('a second export on one day', () => {
+  beforeEach(() => store.dispatch(exportAllData()));
+
+  test('gets a name of its own, also after a relaunch', async () => {
+    const relaunchedStore = createAppStore(store.services);
+    await relaunchedStore.dispatch(startApp());
+
+    await relaunchedStore.dispatch(exportAllData());
+
+    expect(listCachedFileNames()).toEqual([
+      FILE_NAME,
+      'ridgebook-2026-10-18-2.json',
+    ]);
+  });
+
+  test('that fails leaves the first', async () => {
+    store.services.files.shareExport.mockRejectedValue(new Error('EIO'));
+
+    await store.dispatch(exportAllData());
+
+    expect(listCachedFileNames()).toEqual([FILE_NAME]);
+  });
+});
 
 describe('expiry', () => {
   test.each([

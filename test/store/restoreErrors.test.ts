@@ -34,28 +34,32 @@ test.each([
   [
     'no walks section',
     changeExport({ walks: undefined }),
-    "The file's “walks” section is missing.",
+    "The file's list of walks is missing.",
   ],
   [
     'a section that is no list',
     changeExport({ routes: {} }),
-    "The file's “routes” section must be a list.",
+    "The file's list of routes is damaged.",
   ],
-  ['a null row', changeExport({ walks: [null] }), 'Walk 1 must be a walk.'],
+  [
+    'a null row',
+    changeExport({ walks: [null] }),
+    'Walk 1 in the file is empty or damaged.',
+  ],
   [
     'a duplicate route id',
     changeExportRow('routes', 1, { id: 'route-1' }),
-    'Two routes have the same id, “route-1”.',
+    'Two routes have the same id, “route-1”. The second is “Ötscher 🥾”.',
   ],
   [
     'a duplicate waypoint id',
     changeExportRow('waypoints', 1, { id: 'waypoint-1' }),
-    'Two waypoints have the same id, “waypoint-1”.',
+    'Two waypoints have the same id, “waypoint-1”. The second is on “Ridge loop”.',
   ],
   [
     'a duplicate walk id',
     changeExportRow('walks', 1, { id: 'walk-1' }),
-    'Two walks have the same id, “walk-1”.',
+    'Two walks have the same id, “walk-1”. The second is on “Ötscher 🥾”.',
   ],
   [
     'a duplicate distance',
@@ -80,42 +84,55 @@ test.each([
   [
     '30 February',
     changeExportRow('walks', 0, { date: '2026-02-30' }),
-    'Walk 1: date must be a real date, written as YYYY-MM-DD, but is "2026-02-30".',
+    'In walk 1, on “Ridge loop”, the date must be a real date, written as YYYY-MM-DD, but is "2026-02-30".',
   ],
   [
     'an out-of-range height',
     changeExportRow('waypoints', 1, { heightM: 9000.1 }),
-    'Waypoint 2: heightM must be a number from -500 to 9000 metres, but is 9000.1.',
+    'In waypoint 2, on “Ridge loop”, the height must be a number from -500 to 9000 metres, but is 9000.1.',
   ],
   [
     'a distance as text',
     changeExportRow('waypoints', 2, { distanceM: '8000' }),
-    'Waypoint 3: distanceM must be a number from 0 to 500000 metres, but is "8000".',
+    'In waypoint 3, on “Ridge loop”, the distance must be a number from 0 to 500000 metres, but is "8000".',
   ],
   [
     'a duration of 0',
     changeExportRow('walks', 0, { durationS: 0 }),
-    'Walk 1: durationS must be a number from 60 to 259200 whole seconds, but is 0.',
+    'In walk 1, on “Ridge loop”, the duration must be a whole number from 60 to 259200 seconds, but is 0.',
   ],
   [
     'unknown weather',
     changeExportRow('walks', 0, { weather: 'hail' }),
-    'Walk 1: weather must be one of sunny, cloudy, rain, wind, snow, fog, but is "hail".',
+    'In walk 1, on “Ridge loop”, the weather must be one of sunny, cloudy, rain, wind, snow, fog, but is "hail".',
   ],
   [
     'a missing snapshot',
     changeExportRow('walks', 0, { routeDescentM: undefined }),
-    'Walk 1: routeDescentM is missing.',
+    'In walk 1, on “Ridge loop”, the descent is missing.',
   ],
   [
     'a blank name',
     changeExportRow('routes', 0, { name: ' ' }),
-    'Route 1: name must not be empty, but is " ".',
+    'In route 1, the name must not be empty, but is " ".',
   ],
   [
     'a name of 61 characters',
     changeExportRow('routes', 0, { name: 'a'.repeat(61) }),
-    'Route 1: name must be 60 characters or fewer.',
+    'In route 1, the name must be 60 characters or fewer.',
+  ],
+  [
+    'a name nested 10,000 deep',
+    changeExportRow('routes', 0, { name: 'NESTED' }).replace(
+      '"NESTED"',
+      '['.repeat(10_000) + ']'.repeat(10_000),
+    ),
+    'In route 1, the name must be text.',
+  ],
+  [
+    '200,000 empty walks',
+    changeExport({ walks: new Array(200_000).fill({}) }),
+    'In walk 1, the id is missing.',
   ],
   [
     '10,001 waypoints on a route',
@@ -148,7 +165,7 @@ test('a file over 64 MB is rejected with the limit', async () => {
   expect(pickTextFile).toHaveBeenCalledWith(67_108_864);
   expect(getState().restore).toEqual({
     fileName: 'video.mp4',
-    preview: {
+    content: {
       error: 'The file is larger than the 64 MB that Ridgebook can restore.',
     },
   });
@@ -162,8 +179,19 @@ test('a file that cannot be read is reported', async () => {
 
   await dispatch(pickRestoreFile());
 
-  expect(getState().restore?.preview).toEqual({
+  expect(getState().restore?.content).toEqual({
     error:
       "The file couldn't be read. It may be empty, or not on this phone yet.",
   });
+});
+
+test('a file that is not UTF-8 is reported as such', async () => {
+  const { dispatch, getState, services } = await startTestStore();
+  services.files.pickTextFile.mockRejectedValue(new URIError('Malformed'));
+
+  await dispatch(pickRestoreFile());
+
+  expect(getState().restore?.content.error).toMatch(
+    /^This file isn't UTF-8 text/,
+  );
 });

@@ -1,7 +1,11 @@
+import {
+  isAddition,
+  listRestoreItems,
+} from '../../src/domain/export/restorePlan';
 import { applyRestore, pickRestoreFile } from '../../src/store/restoreThunks';
 import type { TestStore } from './testStore';
 
-/** Picks a file that holds `text`, and resolves with the preview that the restore sheet would show. */
+/** Picks a file that holds `text`, and resolves with its content or its error. */
 export async function pickFile(
   { dispatch, getState, services }: TestStore,
   text: string,
@@ -10,14 +14,28 @@ export async function pickFile(
     .spyOn(services.files, 'pickTextFile')
     .mockResolvedValueOnce({ status: 'read', fileName: 'export.json', text });
   await dispatch(pickRestoreFile());
-  return getState().restore!.preview;
+  return getState().restore!.content;
 }
 
-/** Resolves with whether the restore committed. */
-export async function restoreFile(store: TestStore, text: string) {
-  const { value: preview, error } = await pickFile(store, text);
+export function listItems({ getState }: TestStore) {
+  const { restore, records } = getState();
+  return listRestoreItems(restore!.content.value!.dataSet, records).flatMap(
+    group => group.items,
+  );
+}
+
+/** Restores the items that pass `isSelected`, by default the additions. Resolves with whether that committed. */
+export async function restoreFile(
+  store: TestStore,
+  text: string,
+  isSelected = isAddition,
+) {
+  const { value: content, error } = await pickFile(store, text);
   if (error !== undefined) {
     throw new Error(`The file was rejected: ${error}`);
   }
-  return store.dispatch(applyRestore(preview));
+  const keys = listItems(store)
+    .filter(isSelected)
+    .map(item => item.key);
+  return store.dispatch(applyRestore(content, new Set(keys)));
 }

@@ -35,6 +35,7 @@ interface ButtonProps {
   variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;
   icon?: LucideIcon;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress(): void;
@@ -45,6 +46,7 @@ export function Button({
   variant = 'primary',
   icon,
   isDisabled = false,
+  isRepeatable,
   isBusy = false,
   style,
   onPress,
@@ -56,6 +58,7 @@ export function Button({
     <PressTarget
       label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       aria-busy={isBusy}
       onPress={onPress}
       style={[

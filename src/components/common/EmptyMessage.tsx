@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
-import { SPACING } from '../../styles/metrics';
+import { SCREEN_MARGIN, SPACING } from '../../styles/metrics';
 import { AppText } from './AppText';
+
+const MIN_RELATIVE_HEIGHT = 540;
 
 interface EmptyMessageProps {
   illustration?: ReactNode;
@@ -22,28 +25,38 @@ export function EmptyMessage({
   message,
   children,
 }: EmptyMessageProps): ReactElement {
+  const { windowHeight, fontScale } = useScreenLayout();
+  // With little room the picture goes, and the buttons stay in sight while the text scrolls.
+  const isCramped = windowHeight / fontScale < MIN_RELATIVE_HEIGHT;
+  const actions = (
+    <View style={[styles.actions, isCramped && styles.pinned]}>{children}</View>
+  );
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      alwaysBounceVertical={false}
-      contentContainerStyle={[
-        styles.content,
-        LAYOUT.centered,
-        isAtTop && styles.atTop,
-      ]}
-    >
-      {illustration}
-      <AppText role="heading" variant="headline" style={LAYOUT.centeredText}>
-        {title}
-      </AppText>
-      <AppText
-        color="onSurfaceMuted"
-        style={[styles.message, LAYOUT.centeredText]}
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[
+          styles.content,
+          LAYOUT.centered,
+          isAtTop && styles.atTop,
+          isCramped && styles.cramped,
+        ]}
       >
-        {message}
-      </AppText>
-      <View style={styles.actions}>{children}</View>
-    </ScrollView>
+        {!isCramped && illustration}
+        <AppText role="heading" variant="headline" style={LAYOUT.centeredText}>
+          {title}
+        </AppText>
+        <AppText
+          color="onSurfaceMuted"
+          style={[styles.message, LAYOUT.centeredText]}
+        >
+          {message}
+        </AppText>
+        {!isCramped && actions}
+      </ScrollView>
+      {isCramped && actions}
+    </>
   );
 }
 
@@ -56,6 +69,8 @@ const styles = StyleSheet.create({
     paddingBottom: 2 * SPACING.xxl,
   },
   atTop: { justifyContent: 'flex-start', paddingTop: SPACING.xxl },
+  cramped: { paddingTop: 0, paddingBottom: 0 },
+  pinned: { margin: SCREEN_MARGIN, marginTop: SPACING.sm },
   message: { maxWidth: 320 },
   actions: {
     minWidth: 176,

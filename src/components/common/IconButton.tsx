@@ -14,6 +14,7 @@ interface IconButtonProps {
   color?: ColorToken;
   hasBadge?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   onPress(): void;
 }
 
@@ -23,12 +24,14 @@ export function IconButton({
   color = 'ascent',
   hasBadge = false,
   isDisabled = false,
+  isRepeatable,
   onPress,
 }: IconButtonProps): ReactElement {
   return (
     <PressTarget
       label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[styles.button, LAYOUT.centered, isDisabled && styles.disabled]}
     >

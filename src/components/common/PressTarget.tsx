@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../styles/theme';
+import {
+  GuardedPressable,
+  type GuardedPressableProps,
+} from './GuardedPressable';
 
-interface PressTargetProps extends Omit<PressableProps, 'style' | 'children'> {
+interface PressTargetProps extends Omit<
+  GuardedPressableProps,
+  'style' | 'children'
+> {
   /** What a screen reader says. It starts with the visible text. */
   label: string;
   /** A list row is highlighted while pressed, not dimmed. */
@@ -22,6 +23,7 @@ export function PressTarget({
   label,
   role = 'button',
   isRow = false,
+  isRepeatable = role === 'checkbox' || role === 'radio',
   style,
   ...pressableProps
 }: PressTargetProps): ReactElement {
@@ -30,8 +32,9 @@ export function PressTarget({
     ? { backgroundColor: colors.surfaceMuted }
     : styles.dimmed;
   return (
-    <Pressable
+    <GuardedPressable
       role={role}
+      isRepeatable={isRepeatable}
       aria-label={label}
       style={({ pressed }) => [style, pressed && pressedStyle]}
       {...pressableProps}

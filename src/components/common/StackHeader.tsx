@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../styles/metrics';
-import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { IconButton } from './IconButton';
 import { ChevronLeftIcon } from './icons';
 
@@ -19,6 +20,8 @@ export function StackHeader({
   action,
 }: StackHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const width =
+    useScreenLayout().contentWidth - 2 * MIN_TOUCH_SIZE + 2 * SPACING.md;
   return (
     <View style={styles.header}>
       <IconButton
@@ -27,22 +30,22 @@ export function StackHeader({
         onPress={() => navigation.goBack()}
       />
       <View style={LAYOUT.fill}>
-        <AppText
+        <FittedText
           role="heading"
           variant="section"
-          numberOfLines={2}
+          text={title}
+          width={width}
+          lineCount={2}
           style={LAYOUT.centeredText}
-        >
-          {title}
-        </AppText>
+        />
         {subtitle !== undefined && (
-          <AppText
+          <FittedText
             variant="secondary"
-            numberOfLines={1}
+            text={subtitle}
+            width={width}
+            lineCount={1}
             style={LAYOUT.centeredText}
-          >
-            {subtitle}
-          </AppText>
+          />
         )}
       </View>
       <View style={styles.action}>{action}</View>

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useToasts, type VisibleToast } from '../../hooks/useToasts';
@@ -13,6 +13,7 @@ import {
 } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { AppText } from './AppText';
+import { GuardedPressable } from './GuardedPressable';
 import { Icon } from './Icon';
 import { CircleAlertIcon, CircleCheckIcon } from './icons';
 import { LinkButton } from './LinkButton';
@@ -40,7 +41,7 @@ function ToastView({
         { backgroundColor: colors.inverseSurface },
       ]}
     >
-      <Pressable
+      <GuardedPressable
         accessible={false}
         tabIndex={-1}
         onPress={onDismiss}
@@ -58,7 +59,7 @@ function ToastView({
         >
           {message}
         </AppText>
-      </Pressable>
+      </GuardedPressable>
       {action && <LinkButton {...action} color="inverseLink" />}
     </Animated.View>
   );

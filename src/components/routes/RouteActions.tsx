@@ -6,6 +6,9 @@ import { SPACING } from '../../styles/metrics';
 import { Button } from '../common/Button';
 import { FootprintsIcon, PlusIcon } from '../common/icons';
 
+/** Half of this holds "Add waypoint" with its icon. */
+const MIN_WIDTH_FOR_HALVES = 358;
+
 interface RouteActionsProps {
   /** Until the route has a profile, adding a waypoint is the main action. */
   hasProfile: boolean;
@@ -19,7 +22,8 @@ export function RouteActions({
   onAddWaypoint,
   onLogWalk,
 }: RouteActionsProps): ReactElement {
-  const { isNarrow } = useScreenLayout();
+  const { contentWidth, fontScale } = useScreenLayout();
+  const isNarrow = contentWidth / fontScale < MIN_WIDTH_FOR_HALVES;
   return (
     <View style={styles.buttons}>
       <Button

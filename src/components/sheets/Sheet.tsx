@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -23,6 +22,7 @@ import { LAYOUT } from '../../styles/layout';
 import { RADII, SCREEN_MARGIN, SPACING } from '../../styles/metrics';
 import { SPRING } from '../../styles/motion';
 import { useTheme } from '../../styles/theme';
+import { GuardedPressable } from '../common/GuardedPressable';
 import { ToastHost } from '../common/ToastHost';
 import { DiscardPrompt } from './DiscardPrompt';
 import { MoreBelowHint } from './MoreBelowHint';
@@ -97,7 +97,7 @@ export function Sheet({
         aria-hidden={guard?.isPromptOpen}
         style={[LAYOUT.fill, { paddingTop: insets.top + SPACING.sm }]}
       >
-        <Pressable
+        <GuardedPressable
           aria-hidden
           tabIndex={-1}
           testID="sheet-backdrop"

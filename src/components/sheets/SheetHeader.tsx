@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { withSpring, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
-import { SCREEN_MARGIN, SPACING } from '../../styles/metrics';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../styles/metrics';
 import { SPRING } from '../../styles/motion';
 import { useTheme } from '../../styles/theme';
-import { AppText } from '../common/AppText';
+import { FittedText } from '../common/FittedText';
 import { IconButton } from '../common/IconButton';
 import { CloseIcon } from '../common/icons';
 
@@ -28,6 +29,7 @@ export function SheetHeader({
   onClose,
 }: SheetHeaderProps): ReactElement {
   const { colors } = useTheme();
+  const { contentWidth } = useScreenLayout();
   const pan = Gesture.Pan()
     .withTestId('sheet-drag')
     .activeOffsetY(8)
@@ -52,14 +54,14 @@ export function SheetHeader({
           style={[styles.handle, { backgroundColor: colors.inputBorder }]}
         />
         <View style={styles.titleRow}>
-          <AppText
+          <FittedText
             role="heading"
             variant="section"
-            numberOfLines={2}
+            text={title}
+            width={contentWidth - MIN_TOUCH_SIZE}
+            lineCount={2}
             style={LAYOUT.fill}
-          >
-            {title}
-          </AppText>
+          />
           <IconButton
             label="Close"
             icon={CloseIcon}

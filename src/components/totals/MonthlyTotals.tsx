@@ -99,6 +99,7 @@ export function MonthlyTotals({
       <View style={styles.pager}>
         <IconButton
           label="Earlier months"
+          isRepeatable
           icon={ChevronLeftIcon}
           isDisabled={!hasEarlierPage}
           onPress={() => setPageIndex(pageIndex + 1)}
@@ -108,6 +109,7 @@ export function MonthlyTotals({
         </AppText>
         <IconButton
           label="Later months"
+          isRepeatable
           icon={ChevronRightIcon}
           isDisabled={!hasLaterPage}
           onPress={() => setPageIndex(pageIndex - 1)}

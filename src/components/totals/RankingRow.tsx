@@ -37,10 +37,7 @@ export function RankingRow({
         style={styles.row}
       >
         <View style={LAYOUT.spread}>
-          <AppText
-            numberOfLines={2}
-            style={createFlexibleStyle(MIN_NAME_WIDTH * fontScale)}
-          >
+          <AppText style={createFlexibleStyle(MIN_NAME_WIDTH * fontScale)}>
             {name}
           </AppText>
           <View style={LAYOUT.wrap}>

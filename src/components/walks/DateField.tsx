@@ -53,6 +53,7 @@ export function DateField({
       >
         <IconButton
           label="Previous day"
+          isRepeatable
           icon={ChevronLeftIcon}
           onPress={() => onChange(addDays(date, -1))}
         />
@@ -69,6 +70,7 @@ export function DateField({
         </PressTarget>
         <IconButton
           label="Next day"
+          isRepeatable
           icon={ChevronRightIcon}
           isDisabled={date > today}
           onPress={() => onChange(addDays(date, 1))}

@@ -5,12 +5,13 @@ import { padNumber } from '../../domain/format/dates';
 import { splitDuration } from '../../domain/format/durations';
 import { DURATION_RANGE_S } from '../../domain/limits';
 import type { WalkDraft, WalkErrors } from '../../domain/walks/walkForm';
+import { WEATHER_LABELS } from '../../domain/walks/weather';
 import { EqualColumns } from '../common/EqualColumns';
 import { FieldGroup } from '../forms/FieldGroup';
 import { PickerField, type PickerOption } from '../forms/PickerField';
 import { TextField } from '../forms/TextField';
 import { DateField } from './DateField';
-import { WEATHER_DISPLAY } from './weather';
+import { WEATHER_ICONS } from './weatherIcons';
 
 const MAX_HOURS = splitDuration(DURATION_RANGE_S.max).hours;
 const HOUR_OPTIONS = Array.from({ length: MAX_HOURS + 1 }, (_, value) => ({
@@ -23,7 +24,11 @@ const MINUTE_OPTIONS = Array.from({ length: 60 }, (_, value) => ({
 }));
 const WEATHER_OPTIONS: PickerOption<Weather | null>[] = [
   { value: null, label: 'Choose' },
-  ...WEATHER_KINDS.map(value => ({ value, ...WEATHER_DISPLAY[value] })),
+  ...WEATHER_KINDS.map(value => ({
+    value,
+    label: WEATHER_LABELS[value],
+    icon: WEATHER_ICONS[value],
+  })),
 ];
 
 type PickerName = 'date' | 'duration' | 'weather';

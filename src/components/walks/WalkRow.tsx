@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../domain/format/dates';
 import type { Walk } from '../../domain/entities';
+import { formatDate } from '../../domain/format/dates';
+import { WEATHER_LABELS } from '../../domain/walks/weather';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useToday } from '../../hooks/useToday';
@@ -14,7 +15,7 @@ import { Icon } from '../common/Icon';
 import { TrophyIcon } from '../common/icons';
 import { PressTarget } from '../common/PressTarget';
 import { RowContent } from '../common/RowContent';
-import { WEATHER_DISPLAY } from './weather';
+import { WEATHER_ICONS } from './weatherIcons';
 
 interface WalkRowProps extends GroupPosition {
   walk: Walk;
@@ -32,8 +33,11 @@ export const WalkRow = memo(function WalkRowView({
   const { isNarrow, isStacked } = useScreenLayout();
   const duration = useFormatter().formatWalkTime(walk.durationS);
   const date = formatDate(walk.date, useToday());
-  const weather = WEATHER_DISPLAY[walk.weather];
-  const details = [weather.label, walk.weatherNote, walk.note].filter(Boolean);
+  const details = [
+    WEATHER_LABELS[walk.weather],
+    walk.weatherNote,
+    walk.note,
+  ].filter(Boolean);
 
   return (
     <GroupedRow {...position}>
@@ -48,7 +52,7 @@ export const WalkRow = memo(function WalkRowView({
         onPress={() => onPress(walk)}
       >
         <RowContent
-          icon={weather.icon}
+          icon={WEATHER_ICONS[walk.weather]}
           title={date}
           subtitle={details.join(' · ')}
           maxSubtitleLines={2}

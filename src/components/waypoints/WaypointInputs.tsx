@@ -44,6 +44,7 @@ function UnitSwitch({
   return (
     <PressTarget
       label={`${unit.symbol}, switch to ${otherUnit.spokenPlural}`}
+      isRepeatable
       onPress={onToggle}
       style={styles.unitSwitch}
     >
@@ -119,6 +120,7 @@ export function WaypointInputs({
             leading={
               <IconButton
                 label="Plus or minus"
+                isRepeatable
                 icon={DiffIcon}
                 hasBadge
                 onPress={handleToggleSign}

@@ -1,23 +1,22 @@
 import type { DataSet } from '../entities';
 import { MAX_WAYPOINTS_PER_ROUTE } from '../limits';
 import { groupByRoute } from '../routeRecord';
-
-export const ROW_NAMES: Record<keyof DataSet, string> = {
-  routes: 'Route',
-  waypoints: 'Waypoint',
-  walks: 'Walk',
-};
+import { ROW_NAMES } from './describeIssue';
 
 function findDuplicateId(
   dataSet: DataSet,
   table: keyof DataSet,
 ): string | undefined {
   const ids = new Set<string>();
-  for (const { id } of dataSet[table]) {
-    if (ids.has(id)) {
-      return `Two ${table} have the same id, “${id}”.`;
+  for (const row of dataSet[table]) {
+    if (ids.has(row.id)) {
+      const route =
+        'routeId' in row
+          ? dataSet.routes.find(({ id }) => id === row.routeId)!
+          : row;
+      return `Two ${table} have the same id, “${row.id}”. The second is ${table === 'routes' ? '' : 'on '}“${route.name}”.`;
     }
-    ids.add(id);
+    ids.add(row.id);
   }
   return undefined;
 }
@@ -53,10 +52,10 @@ function findInvalidProfile(dataSet: DataSet): string | undefined {
 export function findIntegrityError(dataSet: DataSet): string | undefined {
   return (
     findDuplicateId(dataSet, 'routes') ??
-    findDuplicateId(dataSet, 'waypoints') ??
-    findDuplicateId(dataSet, 'walks') ??
     findOrphan(dataSet, 'waypoints') ??
     findOrphan(dataSet, 'walks') ??
+    findDuplicateId(dataSet, 'waypoints') ??
+    findDuplicateId(dataSet, 'walks') ??
     findInvalidProfile(dataSet)
   );
 }

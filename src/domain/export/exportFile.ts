@@ -1,14 +1,15 @@
-import type { ZodIssue } from 'zod/v3';
-import { findIntegrityError, ROW_NAMES } from './dataSetIntegrity';
-import { toLocalDate } from '../format/dates';
+import { safeParse } from 'valibot';
 import type { DataSet } from '../entities';
-import { dataSetSchema } from './exportSchema';
+import { toLocalDate } from '../format/dates';
+import type { LogError } from '../LogError';
 import type { Result } from '../Result';
 import { parseSettings, type Settings } from '../settings';
+import { findIntegrityError } from './dataSetIntegrity';
+import { describeIssue } from './describeIssue';
+import { dataSetSchema } from './exportSchema';
 
 const FORMAT_NAME = 'ridgebook-export';
 const FORMAT_VERSION = 1;
-const MAX_QUOTED_LENGTH = 30;
 const FOREIGN_FILE_MESSAGE =
   "This isn't a Ridgebook export. Exports have names like ridgebook-2026-10-18.json.";
 
@@ -19,8 +20,18 @@ export interface ExportContent {
 
 type JsonObject = Record<string, unknown>;
 
-export function getExportFileName(exportedAt: Date): string {
-  return `ridgebook-${toLocalDate(exportedAt)}.json`;
+/** A later export of the same day is numbered: "ridgebook-2026-10-18-2.json". */
+export function getExportFileName(
+  exportedAt: Date,
+  extension: string,
+  existingNames: readonly string[],
+): string {
+  const baseName = `ridgebook-${toLocalDate(exportedAt)}`;
+  let fileName = `${baseName}.${extension}`;
+  for (let number = 2; existingNames.includes(fileName); number++) {
+    fileName = `${baseName}-${number}.${extension}`;
+  }
+  return fileName;
 }
 
 export function serializeExport(
@@ -36,7 +47,10 @@ export function serializeExport(
   });
 }
 
-function parseJson(text: string): Result<JsonObject | null> {
+function parseJson(
+  text: string,
+  logError: LogError,
+): Result<JsonObject | null> {
   // `trim` also removes a byte-order mark.
   const json = text.trim();
   if (json === '') {
@@ -44,7 +58,8 @@ function parseJson(text: string): Result<JsonObject | null> {
   }
   try {
     return { value: JSON.parse(json) };
-  } catch {
+  } catch (error) {
+    logError('parseExport', error);
     return {
       error: json.startsWith('{')
         ? 'The file is cut short or damaged. Export it again, or use another copy.'
@@ -53,29 +68,13 @@ function parseJson(text: string): Result<JsonObject | null> {
   }
 }
 
-/** "Walk 3: date must be a real date, written as YYYY-MM-DD, but is "2026-02-30"." */
-function describeIssue({ path, message }: ZodIssue, file: JsonObject): string {
-  const [table, index, field] = path as [keyof DataSet, number?, string?];
-  if (index === undefined) {
-    return `The file's “${table}” section ${message}.`;
-  }
-  const rowName = `${ROW_NAMES[table]} ${index + 1}`;
-  if (field === undefined) {
-    return `${rowName} ${message}.`;
-  }
-  const value: string | undefined = JSON.stringify(
-    (file[table] as JsonObject[])[index][field],
-  );
-  const isQuoted = value !== undefined && value.length <= MAX_QUOTED_LENGTH;
-  return `${rowName}: ${field} ${message}${isQuoted ? `, but is ${value}` : ''}.`;
-}
-
 /** Validates the whole file. A setting that is missing or unreadable comes from `defaultSettings`. */
 export function parseExport(
   text: string,
   defaultSettings: Settings,
+  logError: LogError,
 ): Result<ExportContent> {
-  const { value: file, error } = parseJson(text);
+  const { value: file, error } = parseJson(text, logError);
   if (error !== undefined) {
     return { error };
   }
@@ -92,17 +91,17 @@ export function parseExport(
     return { error: "The file's version number is missing or damaged." };
   }
 
-  const rows = dataSetSchema.safeParse(file);
+  const rows = safeParse(dataSetSchema, file, { abortEarly: true });
   if (!rows.success) {
-    return { error: describeIssue(rows.error.issues[0], file) };
+    return { error: describeIssue(rows.issues[0], file) };
   }
-  const integrityError = findIntegrityError(rows.data);
+  const integrityError = findIntegrityError(rows.output);
   if (integrityError !== undefined) {
     return { error: integrityError };
   }
   return {
     value: {
-      dataSet: rows.data,
+      dataSet: rows.output,
       settings: parseSettings(file.settings, defaultSettings),
     },
   };

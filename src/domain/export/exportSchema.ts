@@ -1,6 +1,8 @@
-import { z } from 'zod/v3';
-import { WEATHER_KINDS } from '../entities';
+import * as v from 'valibot';
+import { WEATHER_KINDS, type DataSet } from '../entities';
+import { isRealDate } from '../format/dates';
 import { normalizeMetres } from '../format/exactNumbers';
+import { countCodePoints, normalizeText } from '../format/text';
 import {
   DISTANCE_RANGE_M,
   DURATION_RANGE_S,
@@ -13,111 +15,107 @@ import {
   type Range,
   type TextRule,
 } from '../limits';
-import { countCodePoints, normalizeText } from '../format/text';
 
-// Each message completes the sentence "<field> …" in a restore error.
+// Each message completes the sentence "the <field> must …" in a restore error.
 
-function describeRequirement(requirement: string): z.RawCreateParams {
-  return {
-    errorMap: (_issue, { data }) => ({
-      message: data === undefined ? 'is missing' : `must be ${requirement}`,
-    }),
-  };
+/** In UTF-16 units. Longer text is rejected before it is normalised, which could exhaust the heap. */
+const MAX_RAW_TEXT_LENGTH = 10_000;
+
+const TIMESTAMP_PATTERN =
+  /^.{10}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?Z$/;
+
+type Schema<Output> = v.GenericSchema<unknown, Output>;
+
+function createTextSchema(rule: TextRule): Schema<string> {
+  const message = `be ${rule.maxLength} characters or fewer`;
+  return v.pipe(
+    v.string('be text'),
+    v.maxLength(MAX_RAW_TEXT_LENGTH, message),
+    v.transform(text => normalizeText(text, rule)),
+    v.check(text => countCodePoints(text) <= rule.maxLength, message),
+  );
 }
 
-function createRangeSchema({ min, max }: Range, unit: string): z.ZodNumber {
-  return z
-    .number(describeRequirement(`a number from ${min} to ${max} ${unit}`))
-    .min(min)
-    .max(max);
-}
-
-function createMetresSchema(rangeM: Range): z.ZodType<number> {
-  return createRangeSchema(rangeM, 'metres').transform(normalizeMetres);
-}
-
-function createTextSchema(rule: TextRule): z.ZodType<string> {
-  return z
-    .string(describeRequirement('text'))
-    .transform(text => normalizeText(text, rule))
-    .refine(
-      text => countCodePoints(text) <= rule.maxLength,
-      `must be ${rule.maxLength} characters or fewer`,
-    );
-}
-
-function createOptionalTextSchema(
-  rule: TextRule,
-): z.ZodType<string | null, z.ZodTypeDef, unknown> {
-  return createTextSchema(rule)
-    .nullish()
-    .transform(text => text || null);
-}
-
-const idSchema = z
-  .string(
-    describeRequirement('1 to 64 letters, digits, hyphens or underscores'),
-  )
-  .regex(/^[\w-]{1,64}$/);
-// `.datetime()` would compile its pattern again for every row.
-const timestampSchema = z
-  .string(
-    describeRequirement(
-      'a UTC date and time, such as 2026-10-18T09:30:00.000Z',
+function createOptionalTextSchema(rule: TextRule): Schema<string | null> {
+  return v.nullish(
+    v.pipe(
+      createTextSchema(rule),
+      v.transform(text => text || null),
     ),
-  )
-  .regex(z.datetimeRegex({}));
+    null,
+  );
+}
 
-const routeSchema = z.object(
-  {
-    id: idSchema,
-    name: createTextSchema(ROUTE_NAME_RULE).refine(
-      name => name !== '',
-      'must not be empty',
-    ),
-    notes: createOptionalTextSchema(NOTE_RULE),
-    createdAt: timestampSchema,
-    updatedAt: timestampSchema,
-  },
-  describeRequirement('a route'),
+function createMetresSchema({ min, max }: Range): Schema<number> {
+  const message = `be a number from ${min} to ${max} metres`;
+  return v.pipe(
+    v.number(message),
+    v.minValue(min, message),
+    v.maxValue(max, message),
+    v.transform(normalizeMetres),
+  );
+}
+
+function createStringSchema(
+  isValid: (text: string) => boolean,
+  message: string,
+): Schema<string> {
+  return v.custom<string>(
+    input => typeof input === 'string' && isValid(input),
+    message,
+  );
+}
+
+const idSchema = createStringSchema(
+  text => /^[\w-]{1,64}$/.test(text),
+  'be 1 to 64 letters, digits, hyphens or underscores',
 );
 
-const waypointSchema = z.object(
-  {
-    id: idSchema,
-    routeId: idSchema,
-    distanceM: createMetresSchema(DISTANCE_RANGE_M),
-    heightM: createMetresSchema(HEIGHT_RANGE_M),
-    label: createOptionalTextSchema(WAYPOINT_LABEL_RULE),
-    createdAt: timestampSchema,
-  },
-  describeRequirement('a waypoint'),
+const timestampSchema = createStringSchema(
+  text => TIMESTAMP_PATTERN.test(text) && isRealDate(text.slice(0, 10)),
+  'be a UTC date and time, such as 2026-10-18T09:30:00.000Z',
 );
 
-const walkSchema = z.object(
-  {
-    id: idSchema,
-    routeId: idSchema,
-    date: z
-      .string(describeRequirement('a real date, written as YYYY-MM-DD'))
-      .date(),
-    durationS: createRangeSchema(DURATION_RANGE_S, 'whole seconds').int(),
-    weather: z.enum(
-      WEATHER_KINDS,
-      describeRequirement(`one of ${WEATHER_KINDS.join(', ')}`),
-    ),
-    weatherNote: createOptionalTextSchema(WEATHER_NOTE_RULE),
-    note: createOptionalTextSchema(NOTE_RULE),
-    routeLengthM: createMetresSchema(DISTANCE_RANGE_M),
-    routeAscentM: createMetresSchema(HEIGHT_CHANGE_RANGE_M),
-    routeDescentM: createMetresSchema(HEIGHT_CHANGE_RANGE_M),
-    createdAt: timestampSchema,
-  },
-  describeRequirement('a walk'),
-);
+const DURATION_MESSAGE = `be a whole number from ${DURATION_RANGE_S.min} to ${DURATION_RANGE_S.max} seconds`;
 
-export const dataSetSchema = z.object({
-  routes: z.array(routeSchema, describeRequirement('a list')),
-  waypoints: z.array(waypointSchema, describeRequirement('a list')),
-  walks: z.array(walkSchema, describeRequirement('a list')),
+const routeSchema = v.object({
+  id: idSchema,
+  name: v.pipe(createTextSchema(ROUTE_NAME_RULE), v.nonEmpty('not be empty')),
+  notes: createOptionalTextSchema(NOTE_RULE),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+const waypointSchema = v.object({
+  id: idSchema,
+  routeId: idSchema,
+  distanceM: createMetresSchema(DISTANCE_RANGE_M),
+  heightM: createMetresSchema(HEIGHT_RANGE_M),
+  label: createOptionalTextSchema(WAYPOINT_LABEL_RULE),
+  createdAt: timestampSchema,
+});
+
+const walkSchema = v.object({
+  id: idSchema,
+  routeId: idSchema,
+  date: createStringSchema(isRealDate, 'be a real date, written as YYYY-MM-DD'),
+  durationS: v.pipe(
+    v.number(DURATION_MESSAGE),
+    v.integer(DURATION_MESSAGE),
+    v.minValue(DURATION_RANGE_S.min, DURATION_MESSAGE),
+    v.maxValue(DURATION_RANGE_S.max, DURATION_MESSAGE),
+  ),
+  weather: v.picklist(WEATHER_KINDS, `be one of ${WEATHER_KINDS.join(', ')}`),
+  weatherNote: createOptionalTextSchema(WEATHER_NOTE_RULE),
+  note: createOptionalTextSchema(NOTE_RULE),
+  routeLengthM: createMetresSchema(DISTANCE_RANGE_M),
+  routeAscentM: createMetresSchema(HEIGHT_CHANGE_RANGE_M),
+  routeDescentM: createMetresSchema(HEIGHT_CHANGE_RANGE_M),
+  createdAt: timestampSchema,
+});
+
+export const dataSetSchema: Schema<DataSet> = v.object({
+  routes: v.array(routeSchema),
+  waypoints: v.array(waypointSchema),
+  walks: v.array(walkSchema),
 });

@@ -40,6 +40,16 @@ export function toLocalNoon(date: LocalDate): Date {
   return new Date(year, month - 1, day, 12);
 }
 
+const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+
+export function isRealDate(text: string): boolean {
+  // Every month has 28 days, which spares most dates the conversion.
+  return (
+    DATE_PATTERN.test(text) &&
+    (text.slice(8) <= '28' || toLocalDate(toLocalNoon(text)) === text)
+  );
+}
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   const instant = toLocalNoon(date);
   instant.setDate(instant.getDate() + dayCount);

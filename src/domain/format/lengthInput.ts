@@ -1,33 +1,22 @@
-import { normalizeMetres, toMetres, toMicrometres } from './exactNumbers';
 import { isInRange, type Range } from '../limits';
+import type { Result } from '../Result';
+import { toMicrometres } from './exactNumbers';
 import {
   formatShortestDecimal,
   pluralizeNoun,
   type NumberSeparators,
 } from './numberFormat';
-import type { Result } from '../Result';
-import { toScaledInteger, type LengthUnit } from './units';
+import {
+  ARABIC_DECIMAL_MARK,
+  parseGrouped,
+  parseUngrouped,
+  splitSign,
+  toNumber,
+  type Numeral,
+} from './numberText';
+import { convertToMetres, toScaledInteger, type LengthUnit } from './units';
 
-const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
-const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
-const SIGNED_NUMBER = /^([-+]?) ?(.*)$/;
-const DECIMAL_NUMBER = /^(\d*)(?:[.,](\d*))?$/;
-/** Groups of three digits with one separator, then an optional fraction with another. */
-const GROUPED_NUMBER =
-  /^([1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const GROUP_SIZE = 3;
-
-/** Maps the characters that keypads and pasted text produce to ASCII. */
-function toAscii(text: string): string {
-  return text
-    .replace(DIRECTION_MARKS, '')
-    .replace(ARABIC_INDIC_DIGITS, digit => String(digit.charCodeAt(0) % 16))
-    .replace(/[\u2212\u2013]/g, '-')
-    .replace(/\u066b/g, '.')
-    .replace(/[\u066c\u2019]/g, "'")
-    .replace(/\s+/g, ' ')
-    .trim();
-}
 
 function removeSuffix(text: string, suffix: string): string {
   return text.toLowerCase().endsWith(suffix)
@@ -35,42 +24,73 @@ function removeSuffix(text: string, suffix: string): string {
     : text;
 }
 
+/** Whether `numeral` could also be a whole number with one thousands group. */
+function isAmbiguous(
+  { integer, fraction, decimalMark }: Numeral,
+  { decimalSeparator }: NumberSeparators,
+): boolean {
+  return (
+    (decimalMark === decimalSeparator || decimalMark === ARABIC_DECIMAL_MARK) &&
+    fraction.length === GROUP_SIZE &&
+    /^[1-9]\d{0,2}$/.test(integer)
+  );
+}
+
+/** "Is this 7,065 m or 7.065 m? Type 7065 or 7.1". */
+function describeAmbiguity(
+  { integer, fraction }: Numeral,
+  unit: LengthUnit,
+  separators: NumberSeparators,
+): string {
+  const whole = Number(integer + fraction);
+  const [large, small] = [0, GROUP_SIZE].map(
+    decimalCount =>
+      `${formatShortestDecimal(whole, decimalCount, separators)}\u00a0${unit.symbol}`,
+  );
+  const typeableSmall = formatLengthInput(
+    convertToMetres(whole / 1000, unit),
+    unit,
+    separators,
+  );
+  return `Is this ${large} or ${small}? Type ${whole} or ${typeableSmall}`;
+}
+
 /** Parses typed text into metres. It checks the syntax and the decimal count, but no range. */
 export function parseLength(
   text: string,
   unit: LengthUnit,
+  separators: NumberSeparators,
   missingMessage: string,
 ): Result<number> {
-  const [, sign, digits] = SIGNED_NUMBER.exec(
-    removeSuffix(toAscii(text), unit.symbol),
-  )!;
+  const { sign, digits } = splitSign(removeSuffix(text.trim(), unit.symbol));
   if (digits === '') {
     return { error: missingMessage };
   }
 
   // Where three decimals are valid (km, mi), "1,200" is a fraction and not a thousands group.
   const allowsGrouping = unit.inputDecimalCount < GROUP_SIZE;
-  const grouped = allowsGrouping ? GROUPED_NUMBER.exec(digits) : null;
-  const decimal = DECIMAL_NUMBER.exec(
-    grouped ? `${grouped[1].replace(/\D/g, '')}.${grouped[3] ?? ''}` : digits,
-  );
-  if (decimal === null || !/\d/.test(digits)) {
+  const ungrouped = parseUngrouped(digits);
+  if (allowsGrouping && ungrouped && isAmbiguous(ungrouped, separators)) {
+    return { error: describeAmbiguity(ungrouped, unit, separators) };
+  }
+  const numeral = (allowsGrouping && parseGrouped(digits)) || ungrouped;
+  if (numeral === undefined) {
     return { error: `Enter a number of ${unit.spokenPlural}` };
   }
 
-  const [, integer, fraction = ''] = decimal;
   // "0.500" m is neither a valid group nor clearly half a metre.
-  const isAmbiguous =
-    allowsGrouping && !grouped && fraction.length === GROUP_SIZE;
+  const resemblesGroup =
+    allowsGrouping &&
+    numeral === ungrouped &&
+    numeral.fraction.length === GROUP_SIZE;
   if (
-    isAmbiguous ||
-    fraction.replace(/0+$/, '').length > unit.inputDecimalCount
+    resemblesGroup ||
+    /[1-9]/.test(numeral.fraction.slice(unit.inputDecimalCount))
   ) {
     const places = pluralizeNoun('place', unit.inputDecimalCount);
     return { error: `Use at most ${unit.inputDecimalCount} decimal ${places}` };
   }
-  const value = Number(`${sign}0${integer}.${fraction}0`);
-  return { value: normalizeMetres(value * toMetres(unit.sizeUm)) };
+  return { value: convertToMetres(toNumber(sign, numeral), unit) };
 }
 
 /** "0 to 310.68 mi". The bounds round inward, so that both are accepted as shown. */
@@ -117,6 +137,6 @@ export function formatLengthInput(
 }
 
 export function toggleSign(text: string): string {
-  const [, sign, digits] = SIGNED_NUMBER.exec(toAscii(text))!;
+  const { sign, digits } = splitSign(text);
   return sign === '-' ? digits : `-${digits}`;
 }

@@ -10,10 +10,13 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-/** Trims `text` and drops control characters. A multiline text keeps its line breaks. */
+const LINE_BREAKS = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
+
+/** Trims `text`, and turns a tab into a space, as it does a line break outside a multiline text. Drops other control characters. */
 export function normalizeText(text: string, { isMultiline }: TextRule): string {
   return text
-    .replace(/\r\n?|\n/g, isMultiline ? '\n' : '')
+    .replace(LINE_BREAKS, isMultiline ? '\n' : ' ')
+    .replace(/\t/g, ' ')
     .replace(UNSTORABLE_CHARACTERS, '')
     .trim();
 }
@@ -47,12 +50,13 @@ const BASE_LETTERS: Record<string, string> = {
   '’': "'",
 };
 
-/** Removes differences of case and accent, for searching. */
+/** Removes differences of case, accent and dash, for searching. */
 export function foldText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[^ -~]/g, letter => BASE_LETTERS[letter] ?? letter);
 }
 
@@ -61,4 +65,15 @@ export function formatList(items: readonly string[]): string {
   return [items.slice(0, -1).join(', '), items.at(-1)]
     .filter(Boolean)
     .join(' and ');
+}
+
+/** Cuts `text` to `maxLength` code points. The end stays, because it often tells two names apart. */
+export function shortenInMiddle(text: string, maxLength: number): string {
+  const codePoints = Array.from(text);
+  if (codePoints.length <= maxLength) {
+    return text;
+  }
+  const startLength = Math.floor((maxLength - 1) / 2);
+  const endLength = maxLength - 1 - startLength;
+  return `${codePoints.slice(0, startLength).join('')}…${codePoints.slice(-endLength).join('')}`;
 }

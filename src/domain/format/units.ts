@@ -1,5 +1,10 @@
-import { divideAndRound, toMicrometres } from './exactNumbers';
 import type { UnitSystem } from '../settings';
+import {
+  divideAndRound,
+  normalizeMetres,
+  toMetres,
+  toMicrometres,
+} from './exactNumbers';
 
 export interface LengthUnit {
   symbol: string;
@@ -71,4 +76,9 @@ export function toScaledInteger(
 /** Unrounded, for chart geometry. */
 export function convertToUnit(metres: number, unit: LengthUnit): number {
   return toMicrometres(metres) / unit.sizeUm;
+}
+
+/** Rounded to whole micrometres. */
+export function convertToMetres(value: number, unit: LengthUnit): number {
+  return normalizeMetres(value * toMetres(unit.sizeUm));
 }

@@ -1,7 +1,11 @@
+import { groups, sum } from 'd3-array';
 import type { ProfilePoint, Waypoint } from '../entities';
+import { toMetres, toMicrometres } from '../format/exactNumbers';
 import type { Figure, Formatter } from '../format/formatter';
 import { formatScaledInteger } from '../format/numberFormat';
+import { convertToMetres, toScaledInteger } from '../format/units';
 import { computeStatsSoFar, type ProfileStats } from './profile';
+import { SLOPE_NOUNS, type Slope } from './slopes';
 
 /** The distance of the point at `index`, with a third decimal if two would match a neighbour's. */
 export function formatPointDistance(
@@ -71,4 +75,27 @@ export function describeWaypoint(
     descentM,
     spoken: `${name}, ${height.spoken} at ${distance.spoken}, so far ascent ${formatHeight(ascentM).spoken}, descent ${formatHeight(descentM).spoken}`,
   };
+}
+
+/** Says where the displayed climbs or descents do not add up to their displayed total. Empty when they do. */
+export function describeRoundingGaps(
+  slopes: readonly Slope[],
+  { heightUnit, formatHeight }: Formatter,
+): string {
+  const round = (metres: number): number =>
+    toScaledInteger(metres, heightUnit, 0);
+  return groups(slopes, slope => slope.direction)
+    .flatMap(([direction, rows]) => {
+      const totalM = toMetres(
+        sum(rows, row => toMicrometres(row.heightChangeM)),
+      );
+      const gap = sum(rows, row => round(row.heightChangeM)) - round(totalM);
+      const amount = formatHeight(
+        convertToMetres(Math.abs(gap), heightUnit),
+      ).text;
+      return gap === 0
+        ? []
+        : `Each ${SLOPE_NOUNS[direction]} is rounded, so they add up to ${amount} ${gap < 0 ? 'less' : 'more'} than the total ${direction}.`;
+    })
+    .join(' ');
 }

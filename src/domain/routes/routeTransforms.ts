@@ -2,12 +2,12 @@ import type { WaypointFields } from '../entities';
 import { subtractMetres } from '../format/exactNumbers';
 import type { Formatter } from '../format/formatter';
 import { formatRange } from '../format/lengthInput';
+import { shortenInMiddle } from '../format/text';
 import {
   DISTANCE_RANGE_M,
   MAX_WAYPOINTS_PER_ROUTE,
   ROUTE_NAME_RULE,
 } from '../limits';
-import { countCodePoints } from '../format/text';
 
 export type RouteTransform = 'duplicate' | 'reverse' | 'thereAndBack';
 
@@ -23,14 +23,9 @@ export function deriveRouteName(
   transform: RouteTransform,
 ): string {
   const suffix = NAME_SUFFIXES[transform];
-  const maxLength = ROUTE_NAME_RULE.maxLength - suffix.length;
-  if (countCodePoints(name) <= maxLength) {
-    return name + suffix;
-  }
-  const shortenedName = Array.from(name)
-    .slice(0, maxLength - 1)
-    .join('');
-  return `${shortenedName.trimEnd()}…${suffix}`;
+  return (
+    shortenInMiddle(name, ROUTE_NAME_RULE.maxLength - suffix.length) + suffix
+  );
 }
 
 /** The reason, for the user, why `transform` cannot apply to `waypoints`; `undefined` when it can. */

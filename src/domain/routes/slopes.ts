@@ -3,6 +3,11 @@ import { subtractMetres } from '../format/exactNumbers';
 
 export type SlopeDirection = 'ascent' | 'descent';
 
+export const SLOPE_NOUNS: Record<SlopeDirection, string> = {
+  ascent: 'climb',
+  descent: 'descent',
+};
+
 /** A climb or a descent: a maximal run of legs in one direction. */
 export interface Slope {
   direction: SlopeDirection;

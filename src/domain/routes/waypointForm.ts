@@ -92,6 +92,7 @@ function parseDistance(
   const { value: distanceM, error } = parseLength(
     text,
     distanceUnit,
+    separators,
     'Enter a distance',
   );
   if (error !== undefined) {
@@ -122,7 +123,12 @@ function parseHeight(
   text: string,
   { heightUnit, separators }: WaypointFormContext,
 ): Result<number> {
-  const { value, error } = parseLength(text, heightUnit, 'Enter a height');
+  const { value, error } = parseLength(
+    text,
+    heightUnit,
+    separators,
+    'Enter a height',
+  );
   return error === undefined
     ? checkRange(value, HEIGHT_RANGE_M, heightUnit, separators)
     : { error };

@@ -2,7 +2,8 @@ import type { RouteSnapshot } from '../entities';
 import type { Figure, Formatter } from '../format/formatter';
 import type { SlopeDirection } from '../routes/slopes';
 
-export interface SnapshotChangeText {
+/** One value as it is, and as it would become. */
+export interface ValueChange {
   label: string;
   direction?: SlopeDirection;
   before: Figure;
@@ -24,7 +25,7 @@ export function describeSnapshotChanges(
   before: RouteSnapshot,
   after: RouteSnapshot,
   formatter: Formatter,
-): SnapshotChangeText[] {
+): ValueChange[] {
   return SNAPSHOT_FIELDS.filter(
     ({ field }) => before[field] !== after[field],
   ).map(({ field, label, direction }) => {

@@ -13,7 +13,7 @@ import {
 const DEFAULT_SETTINGS = getDefaultSettings(true);
 
 function parseText(text: string) {
-  return parseExport(text, DEFAULT_SETTINGS);
+  return parseExport(text, DEFAULT_SETTINGS, jest.fn());
 }
 
 test('a version 1 export loads every row', () => {

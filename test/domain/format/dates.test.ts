@@ -87,7 +87,7 @@ test('a three-day walk belongs wholly to the month of its date', () => {
 });
 
 test.each([0, 23])('an export at %d:30 is named after the local date', hour => {
-  expect(getExportFileName(new Date(2026, 9, 18, hour, 30))).toBe(
+  expect(getExportFileName(new Date(2026, 9, 18, hour, 30), 'json', [])).toBe(
     'ridgebook-2026-10-18.json',
   );
 });

@@ -4,12 +4,20 @@ import {
   toggleSign,
 } from '../../../src/domain/format/lengthInput';
 import { FOOT, KILOMETRE, METRE, MILE } from '../../../src/domain/format/units';
-import { ENGLISH_SEPARATORS, GERMAN_SEPARATORS } from '../formatters';
+import {
+  ENGLISH_SEPARATORS,
+  GERMAN_SEPARATORS,
+  toPlainText,
+} from '../formatters';
 
 const UNITS = { km: KILOMETRE, m: METRE, mi: MILE, ft: FOOT };
 
-function parseInUnit(text: string, symbol: keyof typeof UNITS) {
-  return parseLength(text, UNITS[symbol], 'Enter a value');
+function parseInUnit(
+  text: string,
+  symbol: keyof typeof UNITS,
+  separators = ENGLISH_SEPARATORS,
+) {
+  return parseLength(text, UNITS[symbol], separators, 'Enter a value');
 }
 
 test.each([
@@ -31,7 +39,6 @@ test.each([
 describe('grouping', () => {
   test.each([
     ['1,200', 1200],
-    ['1.200', 1200],
     ['1 200', 1200],
     ['1\u202f200', 1200],
     ['1’200', 1200],
@@ -41,6 +48,33 @@ describe('grouping', () => {
   ])('%j in metres is %d', (text, value) => {
     expect(parseInUnit(text, 'm')).toEqual({ value });
   });
+
+  test('"1.200" in metres is 1200 on a German device', () => {
+    expect(parseInUnit('1.200', 'm', GERMAN_SEPARATORS)).toEqual({
+      value: 1200,
+    });
+  });
+
+  test.each([
+    [
+      '7.065',
+      ENGLISH_SEPARATORS,
+      'Is this 7,065 m or 7.065 m? Type 7065 or 7.1',
+    ],
+    [
+      '6,217',
+      GERMAN_SEPARATORS,
+      'Is this 6.217 m or 6,217 m? Type 6217 or 6,2',
+    ],
+    ['٨٫٥٠٠', ENGLISH_SEPARATORS, 'Is this 8,500 m or 8.5 m? Type 8500 or 8.5'],
+  ])(
+    '%j is ambiguous where its mark is a decimal mark',
+    (text, separators, expected) => {
+      expect(toPlainText(parseInUnit(text, 'm', separators).error!)).toBe(
+        expected,
+      );
+    },
+  );
 
   test('"5,280" in feet is one mile', () => {
     expect(parseInUnit('5,280', 'ft')).toEqual({ value: 1609.344 });
@@ -81,6 +115,7 @@ describe('errors', () => {
     '1.2.3',
     '1,200,5',
     '12 5',
+    '1٫200٫500',
     '--5',
     'Infinity',
     '2 km',

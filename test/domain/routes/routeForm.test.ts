@@ -3,7 +3,8 @@ import { parseRouteDraft } from '../../../src/domain/routes/routeForm';
 test.each([
   ['is trimmed', '  Ridge loop ', 'Ridge loop'],
   ['fits 60 emoji', '🥾'.repeat(60), '🥾'.repeat(60)],
-  ['loses control characters', 'Ridge\u0000\u001b\n loop', 'Ridge loop'],
+  ['loses control characters', 'Ridge\u0000\u001b loop', 'Ridge loop'],
+  ['has a space for a line break', 'Ben\r\nNevis', 'Ben Nevis'],
   ['loses an unpaired surrogate', 'Ridge\ud83e', 'Ridge'],
   ['can look like SQL', "'); DROP TABLE routes;--", "'); DROP TABLE routes;--"],
 ])('a name %s', (_description, name, expected) => {
@@ -33,6 +34,13 @@ test('notes keep their line breaks', () => {
     parseRouteDraft({ name: 'Ridge loop', notes: 'Gate\r\nStile\nCairn' }).value
       ?.notes,
   ).toBe('Gate\nStile\nCairn');
+});
+
+test('a tab in notes becomes a space', () => {
+  expect(
+    parseRouteDraft({ name: 'Ridge loop', notes: 'Cairn\t2.5\t450' }).value
+      ?.notes,
+  ).toBe('Cairn 2.5 450');
 });
 
 test('blank notes are null', () => {

@@ -1,9 +1,12 @@
 import {
+  groupByRoute,
+  type RouteRecord,
+} from '../../../src/domain/routeRecord';
+import {
   createNameCollator,
   searchRoutes,
   sortRoutes,
 } from '../../../src/domain/routes/routeOrder';
-import type { RouteRecord } from '../../../src/domain/routeRecord';
 import { buildRoute, buildWalk } from '../../support/factories';
 
 const collator = createNameCollator('en-GB');
@@ -81,4 +84,14 @@ test.each([
   );
 
   expect(listNames(searchRoutes(records, query))).toEqual(expected);
+});
+
+test('a hyphen finds an en dash', () => {
+  const records = groupByRoute({
+    routes: [buildRoute({ name: 'Edale–Crowden' })],
+    waypoints: [],
+    walks: [],
+  });
+
+  expect(searchRoutes(records, 'edale-crow')).toEqual(records);
 });

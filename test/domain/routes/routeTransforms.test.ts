@@ -130,9 +130,9 @@ describe('deriveRouteName', () => {
     );
   });
 
-  test('a long name is shortened to 60 code points', () => {
-    expect(deriveRouteName('🥾'.repeat(60), 'thereAndBack')).toBe(
-      `${'🥾'.repeat(42)}… (there and back)`,
+  test('a long name is cut in the middle, to 60 code points', () => {
+    expect(deriveRouteName(`${'🥾'.repeat(54)} day 2`, 'duplicate')).toBe(
+      `${'🥾'.repeat(26)}…${'🥾'.repeat(20)} day 2 (copy)`,
     );
   });
 });

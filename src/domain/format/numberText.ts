@@ -1,0 +1,65 @@
+const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+export const ARABIC_DECIMAL_MARK = '\u066b';
+
+const SIGNED_NUMBER = /^([-+]?) ?(.*)$/;
+const DECIMAL_NUMBER = /^(\d*)(?:([.,\u066b])(\d*))?$/;
+/** Groups of three digits with one mark, then an optional fraction with another. */
+const GROUPED_NUMBER =
+  /^([1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2)([.,\u066b])(\d*))?$/;
+
+/** The parts of a typed or pasted length. */
+export interface NumberText {
+  sign: string;
+  /** With their marks. They are not validated. */
+  digits: string;
+}
+
+/** One way to understand `NumberText.digits`. */
+export interface Numeral {
+  integer: string;
+  fraction: string;
+  decimalMark?: string;
+  groupMark?: string;
+}
+
+/** Maps the characters that keypads and pasted text produce to ASCII. */
+function toAscii(text: string): string {
+  return text
+    .replace(DIRECTION_MARKS, '')
+    .replace(ARABIC_INDIC_DIGITS, digit => String(digit.charCodeAt(0) % 16))
+    .replace(/[\u2212\u2013]/g, '-')
+    .replace(/[\u066c\u2019\u2032]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export function splitSign(text: string): NumberText {
+  const [, sign, digits] = SIGNED_NUMBER.exec(toAscii(text))!;
+  return { sign, digits };
+}
+
+/** Understands "1,200" as 1.2. */
+export function parseUngrouped(digits: string): Numeral | undefined {
+  const match = DECIMAL_NUMBER.exec(digits);
+  return match !== null && /\d/.test(digits)
+    ? { integer: match[1], decimalMark: match[2], fraction: match[3] ?? '' }
+    : undefined;
+}
+
+/** Understands "1,200" as 1200. */
+export function parseGrouped(digits: string): Numeral | undefined {
+  const match = GROUPED_NUMBER.exec(digits);
+  return match === null
+    ? undefined
+    : {
+        integer: match[1].replace(/\D/g, ''),
+        groupMark: match[2],
+        decimalMark: match[3],
+        fraction: match[4] ?? '',
+      };
+}
+
+export function toNumber(sign: string, { integer, fraction }: Numeral): number {
+  return Number(`${sign}0${integer}.${fraction}0`);
+}
