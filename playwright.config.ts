@@ -1,5 +1,9 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium, PHONE_CONTEXT } from './e2e/support/chromium';
+import {
+  CHROMIUM_ARGUMENTS,
+  findChromium,
+  PHONE_CONTEXT,
+} from './e2e/support/chromium';
 
 const port = Number(process.env.PREVIEW_PORT ?? 4183);
 const viteOptions = `--config dev/vite.config.mts --outDir ../build/preview-${port}`;
@@ -27,6 +31,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     launchOptions: {
       executablePath: findChromium(),
+      args: CHROMIUM_ARGUMENTS,
     },
   },
   webServer: {

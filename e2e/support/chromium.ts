@@ -3,6 +3,12 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Without these, Chromium renders its own toolbar for every test, which takes as long as the app's launch. */
+export const CHROMIUM_ARGUMENTS = [
+  '--disable-gpu',
+  '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI,WebUIReloadButton,SpareRendererForSitePerProcess',
+];
+
 export const PHONE_CONTEXT = {
   viewport: { width: 390, height: 844 },
   isMobile: true,
