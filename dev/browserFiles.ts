@@ -36,6 +36,14 @@ export function createBrowserFiles(
   getCurrentTime: () => Date,
 ): FileService {
   const cachedFiles = new Map<string, File>();
+
+  async function shareFile(file: File): Promise<void> {
+    if (fail === 'export') {
+      throw new Error('Share failure requested by fail=export');
+    }
+    downloadFile(file);
+  }
+
   return {
     async writeExport(fileName, text) {
       cachedFiles.set(
@@ -46,12 +54,8 @@ export function createBrowserFiles(
         }),
       );
     },
-    async shareExport(fileName) {
-      if (fail === 'export') {
-        throw new Error('Share failure requested by fail=export');
-      }
-      downloadFile(cachedFiles.get(fileName)!);
-    },
+    shareExport: fileName => shareFile(cachedFiles.get(fileName)!),
+    shareText: text => shareFile(new File([text], 'route.txt')),
     async deleteExport(fileName) {
       cachedFiles.delete(fileName);
     },

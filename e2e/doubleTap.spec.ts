@@ -6,12 +6,7 @@ import {
   showState,
   waitForAnimations,
 } from './screenStates/screenState';
-import {
-  getButton,
-  getHeading,
-  openTab,
-  tapButton,
-} from './support/navigation';
+import { getButton, getHeading, openTab } from './support/navigation';
 import { expect, test } from './support/test';
 import { getCenter, type Point } from './support/touch';
 import { getDistanceField } from './support/waypoints';
@@ -76,8 +71,10 @@ const CASES: DoubleTapCase[] = [
     name: 'a walk row opens the walk unchanged',
     prepare: prepareButtons(/^22 Aug/),
     expectResult: async page => {
-      await tapButton(page, 'Close');
-      await expect(getHeading(page, 'Raven Crag horseshoe')).toBeVisible();
+      await expect(getButton(page, 'Date, Sat 22 Aug')).toBeVisible();
+      await expect(
+        page.locator(':focus').and(page.getByRole('dialog').locator('*')),
+      ).toHaveCount(0);
     },
   },
   {
@@ -100,7 +97,13 @@ const CASES: DoubleTapCase[] = [
   },
   {
     name: 'Undo opens no row',
-    prepare: prepareButtons(/^22 Aug/, 'Delete walk', 'Undo'),
+    prepare: async page => {
+      await pressButtons(page, /^22 Aug/, 'Delete walk');
+      await getButton(page, /^0 kilometres/).evaluate(element =>
+        element.scrollIntoView({ block: 'center' }),
+      );
+      return getButton(page, 'Undo');
+    },
     expectResult: expectHeading('Raven Crag horseshoe'),
   },
   {
@@ -122,7 +125,12 @@ for (const gapMs of [50, 200, 350]) {
       test(`on ${name}`, async ({ page }) => {
         await searchAndOpenRoute(page, 'Raven');
 
-        await tapTwice(page, await getCenter(await prepare(page)), gapMs);
+        const control = await prepare(page);
+        const { x, y } = await getCenter(control);
+        const { width } = (await control.boundingBox())!;
+
+        // Off centre, because the middle of a screen is often a gap between two controls.
+        await tapTwice(page, { x: x + width / 3, y }, gapMs);
 
         await expectResult(page);
       });

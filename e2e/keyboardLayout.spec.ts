@@ -67,6 +67,18 @@ for (const viewport of [
       });
     }
 
+    test('Table is visible with its error and Continue', async ({ page }) => {
+      await showState(page, { query: SAMPLE });
+      await searchAndOpenRoute(page, 'Glen', /^Paste a table/);
+      await showKeyboard(page);
+
+      await pressButtons(page, 'Continue');
+
+      await expect(getField(page, 'Table')).toBeInViewport(FULLY_VISIBLE);
+      await expect(page.getByRole('alert')).toBeInViewport(FULLY_VISIBLE);
+      await expect(getButton(page, 'Continue')).toBeInViewport(FULLY_VISIBLE);
+    });
+
     test('the DELETE field is visible with its button', async ({ page }) => {
       await showState(page, { query: SAMPLE });
       await openTab(page, 'Settings');

@@ -1,42 +1,15 @@
 import type { Page } from '@playwright/test';
 import { fillWaypoint } from '../support/waypoints';
+import { createDetailState, createRouteState } from './createStates';
 import {
   dragFrom,
   EDGE_CASES,
   getField,
-  searchAndOpenRoute,
   pressButtons,
   SAMPLE,
+  searchAndOpenRoute,
   type ScreenState,
 } from './screenState';
-
-function createRouteState(
-  name: string,
-  query: string,
-  routeName: string,
-  ...buttonNames: (string | RegExp)[]
-): ScreenState {
-  return {
-    name,
-    query,
-    prepare: page => searchAndOpenRoute(page, routeName, ...buttonNames),
-  };
-}
-
-/** A state that starts on the sample's first route. */
-function createDetailState(
-  name: string,
-  prepare: (page: Page) => Promise<unknown>,
-): ScreenState {
-  return {
-    name,
-    query: SAMPLE,
-    prepare: async page => {
-      await searchAndOpenRoute(page, 'Raven');
-      await prepare(page);
-    },
-  };
-}
 
 async function typeWaypoint(page: Page, distance: string, height: string) {
   await pressButtons(page, 'Add waypoint');

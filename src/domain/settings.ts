@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-const unitSystemSchema = v.picklist(['metric', 'imperial']);
+const unitSystemSchema = v.picklist(['metric', 'milesAndMetres', 'imperial']);
 const routeSortSchema = v.picklist(['lastWalked', 'name', 'created']);
 const appearanceSchema = v.picklist(['system', 'light', 'dark']);
 

@@ -35,6 +35,10 @@ export async function shareExport(fileName: string): Promise<void> {
   });
 }
 
+export async function shareText(text: string): Promise<void> {
+  await Share.open({ message: text, failOnCancel: false });
+}
+
 export async function deleteExport(fileName: string): Promise<void> {
   const path = getExportPath(fileName);
   if (await exists(path)) {

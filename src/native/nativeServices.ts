@@ -9,6 +9,7 @@ import {
   deleteExport,
   listExports,
   shareExport,
+  shareText,
   writeExport,
 } from './exportFiles';
 import { IosDatePicker } from './IosDatePicker';
@@ -22,6 +23,7 @@ export function createNativeServices(): AppServices {
     files: {
       writeExport,
       shareExport,
+      shareText,
       deleteExport,
       listExports,
       pickTextFile,

@@ -7,11 +7,13 @@ import { useMemo, type ReactElement } from 'react';
 import { DoubleTapOverlay } from '../components/common/DoubleTapGuard';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { AllWaypointsScreen } from '../screens/AllWaypointsScreen';
+import { CheckTableScreen } from '../screens/CheckTableScreen';
 import { DatabaseErrorScreen } from '../screens/DatabaseErrorScreen';
 import { DeleteAllDataSheet } from '../screens/DeleteAllDataSheet';
 import { DeleteRouteSheet } from '../screens/DeleteRouteSheet';
 import { EditRouteSheet } from '../screens/EditRouteSheet';
 import { NewRouteSheet } from '../screens/NewRouteSheet';
+import { PasteTableSheet } from '../screens/PasteTableSheet';
 import { RestoreScreen } from '../screens/RestoreScreen';
 import { ReviewWalksScreen } from '../screens/ReviewWalksScreen';
 import { RouteDetailScreen } from '../screens/RouteDetailScreen';
@@ -90,10 +92,12 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="ReviewWalks" component={ReviewWalksScreen} />
             <Stack.Screen name="WalkingHours" component={WalkingHoursScreen} />
             <Stack.Screen name="Restore" component={RestoreScreen} />
+            <Stack.Screen name="CheckTable" component={CheckTableScreen} />
             <Stack.Group screenOptions={SHEET_OPTIONS}>
               <Stack.Screen name="NewRoute" component={NewRouteSheet} />
               <Stack.Screen name="EditRoute" component={EditRouteSheet} />
               <Stack.Screen name="RouteMenu" component={RouteMenuSheet} />
+              <Stack.Screen name="PasteTable" component={PasteTableSheet} />
               <Stack.Screen name="DeleteRoute" component={DeleteRouteSheet} />
               <Stack.Screen
                 name="WaypointEditor"

@@ -16,6 +16,7 @@ export type StackParams = {
   AllWaypoints: RouteIdParam;
   WalkHistory: RouteIdParam;
   ReviewWalks: RouteIdParam;
+  CheckTable: RouteIdParam & { text: string };
   WalkingHours: undefined;
   Restore: undefined;
   DatabaseError: undefined;
@@ -23,6 +24,7 @@ export type StackParams = {
   NewRoute: undefined;
   EditRoute: RouteIdParam & { field: 'name' | 'notes' };
   RouteMenu: RouteIdParam;
+  PasteTable: RouteIdParam & { text?: string };
   DeleteRoute: RouteIdParam;
   /** Without `waypointId` or `walkId`, the sheet adds a new one. */
   WaypointEditor: RouteIdParam & { waypointId?: string };

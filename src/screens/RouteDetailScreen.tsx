@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { InteractiveProfile } from '../components/charts/InteractiveProfile';
 import { ProfilePlaceholder } from '../components/charts/ProfilePlaceholder';
+import { ActionRow } from '../components/common/ActionList';
 import { IconButton } from '../components/common/IconButton';
-import { EllipsisIcon } from '../components/common/icons';
+import { ClipboardPasteIcon, EllipsisIcon } from '../components/common/icons';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { SectionHeader } from '../components/common/SectionHeader';
@@ -12,10 +13,12 @@ import { Surface } from '../components/common/Surface';
 import { RouteActions } from '../components/routes/RouteActions';
 import { RouteFigures } from '../components/routes/RouteFigures';
 import { RouteNotes } from '../components/routes/RouteNotes';
+import { StartOffsetNotice } from '../components/routes/StartOffsetNotice';
 import { HistoryStrip } from '../components/walks/HistoryStrip';
 import { RecentWalks } from '../components/walks/RecentWalks';
 import { WaypointSection } from '../components/waypoints/WaypointSection';
 import { findOutdatedWalks } from '../domain/walks/snapshots';
+import { useAppDispatch } from '../hooks/storeHooks';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import { useWaypointActions } from '../hooks/useWaypointActions';
 import type { ScreenProps } from '../navigation/routeParams';
@@ -24,6 +27,7 @@ import {
   getSlopes,
   getWalkHistory,
 } from '../store/memoizedFunctions';
+import { startAtFirstWaypoint } from '../store/waypointThunks';
 import { LAYOUT } from '../styles/layout';
 
 export function RouteDetailScreen({
@@ -31,7 +35,9 @@ export function RouteDetailScreen({
   route: { params },
 }: ScreenProps<'RouteDetail'>): ReactElement {
   const { routeId } = params;
-  const { route, waypoints, walks } = useRouteRecord(routeId);
+  const dispatch = useAppDispatch();
+  const record = useRouteRecord(routeId);
+  const { route, waypoints, walks } = record;
   const waypointActions = useWaypointActions();
   const stats = getProfileStats(waypoints);
   const history = getWalkHistory(walks);
@@ -75,12 +81,22 @@ export function RouteDetailScreen({
           ) : (
             <Surface>
               <ProfilePlaceholder />
+              <ActionRow
+                icon={ClipboardPasteIcon}
+                title="Paste a table"
+                subtitle="From a website or spreadsheet"
+                onPress={() => navigation.navigate('PasteTable', { routeId })}
+              />
             </Surface>
           )}
           <RouteFigures
             stats={stats}
             slopes={getSlopes(waypoints)}
             onOpenSlopes={() => navigation.navigate('Slopes', { routeId })}
+          />
+          <StartOffsetNotice
+            waypoints={waypoints}
+            onStartAtFirst={() => dispatch(startAtFirstWaypoint(record))}
           />
         </View>
 

@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
 import { ActionList, type ListAction } from '../components/common/ActionList';
+import { ActionTiles } from '../components/common/ActionTiles';
 import {
   ArrowLeftRightIcon,
+  ClipboardPasteIcon,
   CopyIcon,
   NotebookPenIcon,
   PencilIcon,
   RepeatIcon,
+  ShareIcon,
   TrashIcon,
 } from '../components/common/icons';
 import { Sheet } from '../components/sheets/Sheet';
 import {
   findTransformError,
+  PROFILE_REQUIRED_MESSAGE,
   type RouteTransform,
 } from '../domain/routes/routeTransforms';
 import { useSubmission } from '../hooks/forms/useSubmission';
@@ -19,6 +23,7 @@ import { useFormatter } from '../hooks/useFormatter';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import { replaceWithRoute } from '../navigation/navigationActions';
 import type { ScreenProps } from '../navigation/routeParams';
+import { shareRouteTable } from '../store/exportThunks';
 import { insertDerivedRoute } from '../store/routeThunks';
 
 const TRANSFORMS: readonly (Pick<ListAction, 'icon' | 'title' | 'subtitle'> & {
@@ -74,9 +79,15 @@ export function RouteMenuSheet({
     },
   );
 
+  const profileRequirement = record.waypoints.length < 2 && {
+    isDisabled: true,
+    subtitle: PROFILE_REQUIRED_MESSAGE,
+  };
+
   return (
     <Sheet title={record.route.name}>
-      <ActionList
+      <ActionTiles
+        title="Change this route"
         actions={[
           {
             icon: PencilIcon,
@@ -90,9 +101,29 @@ export function RouteMenuSheet({
             onPress: () =>
               navigation.replace('EditRoute', { routeId, field: 'notes' }),
           },
+          {
+            icon: ClipboardPasteIcon,
+            title: 'Paste a table',
+            onPress: () => navigation.replace('PasteTable', { routeId }),
+          },
         ]}
       />
-      <ActionList actions={transformActions} />
+      <ActionTiles
+        title="Use it"
+        actions={[
+          // The menu stays open, because iOS cannot present the share sheet from a modal that is closing.
+          {
+            icon: ShareIcon,
+            title: 'Share as a table',
+            ...profileRequirement,
+            onPress: () => dispatch(shareRouteTable(record)),
+          },
+        ]}
+      />
+      <ActionTiles
+        title="Make a new route from it"
+        actions={transformActions}
+      />
       <ActionList
         actions={[
           {

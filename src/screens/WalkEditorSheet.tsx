@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../components/common/Button';
 import { LinkButton } from '../components/common/LinkButton';
+import { StartOffsetNotice } from '../components/routes/StartOffsetNotice';
 import { Sheet } from '../components/sheets/Sheet';
 import { SnapshotSummary } from '../components/walks/SnapshotSummary';
 import { WalkInputs } from '../components/walks/WalkInputs';
@@ -60,6 +61,7 @@ export function WalkEditorSheet({
         snapshot={editedWalk ?? takeSnapshot(getProfileStats(waypoints))}
         isLogged={editedWalk !== undefined}
       />
+      {!editedWalk && <StartOffsetNotice waypoints={waypoints} />}
       <WalkInputs
         draft={form.draft}
         errors={

@@ -5,8 +5,7 @@ import { LinkButton } from '../components/common/LinkButton';
 import { Sheet } from '../components/sheets/Sheet';
 import { DraftProfilePreview } from '../components/waypoints/DraftProfilePreview';
 import { WaypointInputs } from '../components/waypoints/WaypointInputs';
-import type { WaypointFields } from '../domain/entities';
-import { createDraftProfile } from '../domain/routes/draftProfile';
+import type { WaypointEdit } from '../domain/routes/waypointForm';
 import { announceMessage } from '../hooks/announcements';
 import { useRepeatedSave } from '../hooks/forms/useRepeatedSave';
 import { useWaypointForm } from '../hooks/forms/useWaypointForm';
@@ -37,10 +36,13 @@ export function WaypointEditorSheet({
   const distanceRef = useRef<TextInput>(null);
   useReviewOffer(record);
 
-  async function saveFields(fields: WaypointFields): Promise<boolean> {
+  async function saveEdit({
+    fields,
+    movesLater,
+  }: WaypointEdit): Promise<boolean> {
     const isCommitted = await dispatch(
       editedWaypoint
-        ? saveWaypoint(editedWaypoint, fields)
+        ? saveWaypoint(editedWaypoint, fields, movesLater)
         : insertWaypoint(params.routeId, fields),
     );
     if (isCommitted) {
@@ -51,7 +53,7 @@ export function WaypointEditorSheet({
 
   const { submission, saveAndClose, saveAndContinue } = useRepeatedSave(
     form,
-    saveFields,
+    saveEdit,
     () => distanceRef.current?.focus(),
   );
 
@@ -111,10 +113,10 @@ export function WaypointEditorSheet({
       {...getActions()}
     >
       <DraftProfilePreview
-        {...createDraftProfile(form.otherWaypoints, {
-          distanceM: form.distance.result.value,
-          heightM: form.height.result.value,
-        })}
+        otherWaypoints={form.otherWaypoints}
+        distanceM={form.distance.result.value}
+        heightM={form.height.result.value}
+        showsTotal={form.isFromPrevious}
       />
       <WaypointInputs
         form={form}

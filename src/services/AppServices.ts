@@ -33,6 +33,8 @@ export interface FileService {
   writeExport(fileName: string, text: string): Promise<void>;
   /** Resolves when the user cancels too. On Android it may never settle. */
   shareExport(fileName: string): Promise<void>;
+  /** Hands plain text to the share sheet. It settles as `shareExport` does. */
+  shareText(text: string): Promise<void>;
   deleteExport(fileName: string): Promise<void>;
   listExports(): Promise<CachedExport[]>;
   /** Opens the system file picker and reads the chosen file. Rejects with a `URIError` if it is not UTF-8. */

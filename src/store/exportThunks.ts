@@ -2,7 +2,9 @@ import {
   getExportFileName,
   serializeExport,
 } from '../domain/export/exportFile';
-import { toDataSet } from '../domain/routeRecord';
+import { toDataSet, type RouteRecord } from '../domain/routeRecord';
+import { formatRouteTable } from '../domain/table/formatRouteTable';
+import { getFormatter } from './memoizedFunctions';
 import { cachedExportDeleted, cachedExportsFound } from './sessionSlice';
 import type { AppThunk } from './store';
 import { showWarning } from './toastSlice';
@@ -58,6 +60,18 @@ export function exportAllData(): AppThunk<Promise<void>> {
         serializeExport({ dataSet: toDataSet(records), settings }, exportedAt),
       ),
     );
+  };
+}
+
+export function shareRouteTable({ route, waypoints }: RouteRecord): AppThunk {
+  return (dispatch, getState, { services: { files, locale, logError } }) => {
+    const formatter = getFormatter(getState().settings.units, locale);
+    files
+      .shareText(formatRouteTable(route.name, waypoints, formatter))
+      .catch(error => {
+        logError('shareRouteTable', error);
+        dispatch(showWarning("Couldn't share — try again"));
+      });
   };
 }
 

@@ -1,7 +1,7 @@
 import type { WriteThunk } from './commitWrite';
 import { deleteExpiredExports } from './exportThunks';
 import { recordsLoaded } from './recordsSlice';
-import { distanceInputUnitChanged } from './sessionSlice';
+import { DEFAULT_DISTANCE_INPUT, distanceInputChanged } from './sessionSlice';
 import { resetSettings } from './settingsThunks';
 import { showSuccess, showWarning } from './toastSlice';
 import { undoWithdrawn } from './undoSlice';
@@ -20,7 +20,7 @@ export function deleteAllData(): WriteThunk {
       dispatch(showWarning("Couldn't delete your data — try again"));
       return false;
     }
-    dispatch(distanceInputUnitChanged(false));
+    dispatch(distanceInputChanged(DEFAULT_DISTANCE_INPUT));
     const results = await Promise.allSettled([
       dispatch(resetSettings()),
       dispatch(deleteExpiredExports()),

@@ -4,6 +4,17 @@ import { changeCommitted } from './recordsSlice';
 
 export type DatabaseStatus = 'opening' | 'ready' | 'failed' | 'newerSchema';
 
+/** The waypoint editor's two switches. */
+export interface DistanceInput {
+  isInMetres: boolean;
+  isFromPrevious: boolean;
+}
+
+export const DEFAULT_DISTANCE_INPUT: DistanceInput = {
+  isInMetres: false,
+  isFromPrevious: false,
+};
+
 /** State that lasts until the app quits. */
 interface SessionState {
   areSettingsLoaded: boolean;
@@ -11,8 +22,7 @@ interface SessionState {
   databaseStatus: DatabaseStatus;
   openFailureCount: number;
   today: LocalDate;
-  /** The waypoint editor's km | m switch. */
-  isDistanceTypedInMetres: boolean;
+  distanceInput: DistanceInput;
   /** The exports in the app's cache. */
   cachedExportNames: string[];
   /** Counts the writes that added or changed a route. */
@@ -24,7 +34,7 @@ const initialState: SessionState = {
   databaseStatus: 'opening',
   openFailureCount: 0,
   today: '',
-  isDistanceTypedInMetres: false,
+  distanceInput: DEFAULT_DISTANCE_INPUT,
   cachedExportNames: [],
   routeWriteCount: 0,
 };
@@ -57,11 +67,11 @@ export const sessionSlice = createSlice({
         other => other !== name,
       );
     },
-    distanceInputUnitChanged(
+    distanceInputChanged(
       state,
-      { payload: isInMetres }: PayloadAction<boolean>,
+      { payload }: PayloadAction<Partial<DistanceInput>>,
     ) {
-      state.isDistanceTypedInMetres = isInMetres;
+      Object.assign(state.distanceInput, payload);
     },
   },
   extraReducers: builder =>
@@ -78,5 +88,5 @@ export const {
   clockRead,
   cachedExportsFound,
   cachedExportDeleted,
-  distanceInputUnitChanged,
+  distanceInputChanged,
 } = sessionSlice.actions;

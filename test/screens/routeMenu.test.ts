@@ -141,7 +141,7 @@ describe('route transforms', () => {
     await selectMenuItem('Reverse');
 
     expect(getLabels(/Car park/)).toEqual([
-      '5 kilometres, Car park, height 100 metres, down 300 metres',
+      '5 kilometres, Car park, height 100 metres, down 300 metres, leg of 2 kilometres, 15%',
     ]);
   });
 

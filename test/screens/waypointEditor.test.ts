@@ -60,7 +60,7 @@ describe('adding', () => {
     await pressButton('Save');
 
     expect(getLabels(/Summit cairn/)).toEqual([
-      '4.3 kilometres, Summit cairn, height 1,200 metres, up 1,080 metres, high point',
+      '4.3 kilometres, Summit cairn, height 1,200 metres, up 1,080 metres, leg of 4.3 kilometres, 25%, high point',
     ]);
   });
 

@@ -33,8 +33,8 @@ test('each row has the rise or fall from the one before', async () => {
 
   expect(getWaypointRows().map(getLabel)).toEqual([
     '0 kilometres, height 120 metres',
-    '2 kilometres, height 400 metres, up 280 metres, high point',
-    '4 kilometres, height 200 metres, down 200 metres',
+    '2 kilometres, height 400 metres, up 280 metres, leg of 2 kilometres, 14%, high point',
+    '4 kilometres, height 200 metres, down 200 metres, leg of 2 kilometres, 10%',
   ]);
 });
 

@@ -1,5 +1,5 @@
 import { deleteAllData } from '../../src/store/resetThunks';
-import { distanceInputUnitChanged } from '../../src/store/sessionSlice';
+import { distanceInputChanged } from '../../src/store/sessionSlice';
 import { startApp } from '../../src/store/startupThunks';
 import {
   createTestStore,
@@ -17,7 +17,7 @@ const OPTIONS = {
 test('the state is that of a fresh install, with a confirmation', async () => {
   const freshInstall = await startTestStore();
   const { dispatch, getState } = await startTestStore(OPTIONS);
-  dispatch(distanceInputUnitChanged(true));
+  dispatch(distanceInputChanged({ isInMetres: true, isFromPrevious: true }));
 
   await dispatch(deleteAllData());
 

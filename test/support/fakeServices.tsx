@@ -83,6 +83,7 @@ export function createFakeServices({
         });
       }),
       shareExport: jest.fn().mockResolvedValue(undefined),
+      shareText: jest.fn().mockResolvedValue(undefined),
       deleteExport: jest.fn(async (fileName: string) => {
         cachedExports.delete(fileName);
       }),

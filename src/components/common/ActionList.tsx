@@ -18,50 +18,52 @@ export interface ListAction extends Pick<
   onPress(): void;
 }
 
+export function getActionLabel({ title, subtitle }: ListAction): string {
+  return subtitle ? `${title}, ${subtitle}` : title;
+}
+
+export function ActionRow(action: ListAction): ReactElement {
+  const { colors } = useTheme();
+  const { isDisabled = false, isBusy = false, onPress, ...content } = action;
+  return (
+    <PressTarget
+      isRow
+      label={getActionLabel(action)}
+      disabled={isDisabled}
+      aria-busy={isBusy}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={LAYOUT.fill}>
+        <RowContent
+          {...content}
+          color={isDisabled ? 'onSurfaceMuted' : content.color}
+        />
+      </View>
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors.ascent} />
+      ) : (
+        !isDisabled && <Icon icon={ChevronRightIcon} />
+      )}
+    </PressTarget>
+  );
+}
+
 export function ActionList({
   actions,
 }: {
   actions: readonly ListAction[];
 }): ReactElement {
-  const { colors } = useTheme();
   return (
     <View>
-      {actions.map(
-        (
-          { isDisabled = false, isBusy = false, onPress, ...content },
-          index,
-        ) => (
-          <GroupedRow
-            key={content.title}
-            {...getGroupPosition(index, actions.length)}
-          >
-            <PressTarget
-              isRow
-              label={
-                content.subtitle
-                  ? `${content.title}, ${content.subtitle}`
-                  : content.title
-              }
-              disabled={isDisabled}
-              aria-busy={isBusy}
-              onPress={onPress}
-              style={styles.row}
-            >
-              <View style={LAYOUT.fill}>
-                <RowContent
-                  {...content}
-                  color={isDisabled ? 'onSurfaceMuted' : content.color}
-                />
-              </View>
-              {isBusy ? (
-                <ActivityIndicator aria-hidden color={colors.ascent} />
-              ) : (
-                !isDisabled && <Icon icon={ChevronRightIcon} />
-              )}
-            </PressTarget>
-          </GroupedRow>
-        ),
-      )}
+      {actions.map((action, index) => (
+        <GroupedRow
+          key={action.title}
+          {...getGroupPosition(index, actions.length)}
+        >
+          <ActionRow {...action} />
+        </GroupedRow>
+      ))}
     </View>
   );
 }

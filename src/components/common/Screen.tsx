@@ -9,6 +9,8 @@ import { ToastHost } from './ToastHost';
 interface ScreenProps {
   /** The tab bar already clears the home indicator. */
   isTab?: boolean;
+  /** From screen readers, behind a prompt. */
+  isHidden?: boolean;
   header?: ReactNode;
   /** Pinned below the content. */
   footer?: ReactNode;
@@ -18,6 +20,7 @@ interface ScreenProps {
 
 export function Screen({
   isTab = false,
+  isHidden,
   header,
   footer,
   floatingButton,
@@ -28,6 +31,7 @@ export function Screen({
   const paddingBottom = isTab || footer ? 0 : insets.bottom;
   return (
     <View
+      aria-hidden={isHidden}
       style={[
         LAYOUT.fill,
         { backgroundColor: colors.page, paddingTop: insets.top, paddingBottom },

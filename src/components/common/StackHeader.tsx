@@ -12,12 +12,15 @@ interface StackHeaderProps {
   title: string;
   subtitle?: string;
   action?: ReactNode;
+  /** Defaults to going back. */
+  onBack?(): void;
 }
 
 export function StackHeader({
   title,
   subtitle,
   action,
+  onBack,
 }: StackHeaderProps): ReactElement {
   const navigation = useNavigation();
   const width =
@@ -27,7 +30,7 @@ export function StackHeader({
       <IconButton
         label="Back"
         icon={ChevronLeftIcon}
-        onPress={() => navigation.goBack()}
+        onPress={onBack ?? navigation.goBack}
       />
       <View style={LAYOUT.fill}>
         <FittedText

@@ -40,3 +40,5 @@ export { default as TrashIcon } from 'lucide-react-native/icons/trash-2';
 export { default as TrophyIcon } from 'lucide-react-native/icons/trophy';
 export { default as WindIcon } from 'lucide-react-native/icons/wind';
 export { default as CloseIcon } from 'lucide-react-native/icons/x';
+export { default as ClipboardPasteIcon } from 'lucide-react-native/icons/clipboard-paste';
+export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle-alert';

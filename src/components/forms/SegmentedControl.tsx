@@ -10,7 +10,8 @@ import { PressTarget } from '../common/PressTarget';
 export interface ChoiceProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  /** `undefined` until a choice is made. */
+  value: Value | undefined;
   onChange(value: NoInfer<Value>): void;
 }
 
@@ -40,7 +41,10 @@ export function Segment({
         style,
       ]}
     >
-      <AppText variant={isSelected ? 'secondaryStrong' : 'secondary'}>
+      <AppText
+        variant={isSelected ? 'secondaryStrong' : 'secondary'}
+        style={[LAYOUT.centeredText, LAYOUT.shrink]}
+      >
         {label}
       </AppText>
     </View>

@@ -12,6 +12,7 @@ import { Surface } from '../common/Surface';
 
 const UNIT_OPTIONS: readonly { value: UnitSystem; label: string }[] = [
   { value: 'metric', label: 'Metric (km, m)' },
+  { value: 'milesAndMetres', label: 'Miles with metres' },
   { value: 'imperial', label: 'Imperial (mi, ft)' },
 ];
 

@@ -1,18 +1,19 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Waypoint } from '../../domain/entities';
+import type { ProfilePoint, Waypoint } from '../../domain/entities';
 import type { Formatter } from '../../domain/format/formatter';
-import type { DraftProfile } from '../../domain/routes/draftProfile';
+import { createDraftProfile } from '../../domain/routes/draftProfile';
+import { formatLegGradient } from '../../domain/routes/legs';
+import { useAnnouncement } from '../../hooks/announcements';
 import { useChartMetrics } from '../../hooks/useChartLayout';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { createFlexibleStyle, LAYOUT } from '../../styles/layout';
-import { RADII, SPACING } from '../../styles/metrics';
-import { useTheme } from '../../styles/theme';
+import { LAYOUT } from '../../styles/layout';
+import { SPACING } from '../../styles/metrics';
+import { ProfilePreview } from '../charts/ProfilePreview';
 import { ProfileSilhouette } from '../charts/ProfileSilhouette';
 import { AppText } from '../common/AppText';
-import { Surface } from '../common/Surface';
-import { HeightChange } from '../figures/HeightChange';
+import { Notice } from '../common/Notice';
 
 function describePrevious(
   waypoint: Waypoint | undefined,
@@ -29,70 +30,85 @@ function describePrevious(
     : ['After ' + distance, height, waypoint.label].filter(Boolean).join(', ');
 }
 
+interface DraftProfilePreviewProps extends Partial<ProfilePoint> {
+  otherWaypoints: readonly Waypoint[];
+  /** The typed distance is a leg, so the total that it makes is shown. */
+  showsTotal: boolean;
+}
+
 export function DraftProfilePreview({
-  points,
-  stats,
-  draftIndex,
-  previousWaypoint,
-}: DraftProfile): ReactElement {
-  const { colors } = useTheme();
+  otherWaypoints,
+  distanceM,
+  heightM,
+  showsTotal,
+}: DraftProfilePreviewProps): ReactElement {
   const formatter = useFormatter();
   const { width } = useChartMetrics();
-  const { isShort, fontScale } = useScreenLayout();
-  const height = isShort ? 40 : 68;
-  const ascentM = stats.ascentM ?? 0;
-  const descentM = stats.descentM ?? 0;
-  const totals = `ascent ${formatter.formatHeight(ascentM).spoken}, descent ${formatter.formatHeight(descentM).spoken}`;
+  const height = useScreenLayout().isShort ? 40 : 68;
+  const { points, stats, draftIndex, previousWaypoint, steepLeg } = useMemo(
+    () => createDraftProfile(otherWaypoints, { distanceM, heightM }),
+    [otherWaypoints, distanceM, heightM],
+  );
+  const total =
+    showsTotal && distanceM !== undefined
+      ? formatter.formatLength(distanceM)
+      : undefined;
+  const detail = total ? `Makes ${total.text}` : previousWaypoint?.label;
+  useAnnouncement(steepLeg && 'A leg is steeper than 100%');
 
   return (
-    <Surface
-      accessible
-      role="group"
-      aria-label={`${describePrevious(previousWaypoint, 'spoken', formatter)}. Route ${totals}`}
-      style={[styles.preview, { backgroundColor: colors.page }]}
-    >
-      <View style={[styles.heading, LAYOUT.spread]}>
-        <View style={createFlexibleStyle(84 * fontScale)}>
-          <AppText variant="caption">
-            {describePrevious(previousWaypoint, 'text', formatter)}
-          </AppText>
-          {previousWaypoint?.label != null && (
-            <AppText variant="caption" numberOfLines={1}>
-              {previousWaypoint.label}
+    <>
+      <ProfilePreview
+        isInSheet
+        label={
+          describePrevious(previousWaypoint, 'spoken', formatter) +
+          (total ? `, makes ${total.spoken}` : '')
+        }
+        ascentM={stats.ascentM ?? 0}
+        descentM={stats.descentM ?? 0}
+        caption={
+          <>
+            <AppText variant="caption">
+              {describePrevious(previousWaypoint, 'text', formatter)}
             </AppText>
-          )}
-        </View>
-        <View style={LAYOUT.wrap}>
-          <HeightChange direction="ascent" heightChangeM={ascentM} isPill />
-          <HeightChange direction="descent" heightChangeM={descentM} isPill />
-        </View>
-      </View>
-      {points.length > 0 ? (
-        <ProfileSilhouette
-          points={points}
-          stats={stats}
-          width={width}
-          height={height}
-          draftIndex={draftIndex}
+            {detail != null && (
+              <AppText
+                variant={total ? 'captionStrong' : 'caption'}
+                numberOfLines={1}
+              >
+                {detail}
+              </AppText>
+            )}
+          </>
+        }
+      >
+        {points.length > 0 ? (
+          <ProfileSilhouette
+            points={points}
+            stats={stats}
+            width={width}
+            height={height}
+            draftIndex={draftIndex}
+          />
+        ) : (
+          <View style={[styles.hint, LAYOUT.centered, { minHeight: height }]}>
+            <AppText variant="secondary" style={LAYOUT.centeredText}>
+              The profile draws as you type
+            </AppText>
+          </View>
+        )}
+      </ProfilePreview>
+      {/* Above the fields, so that they stay where they are when it appears. */}
+      {steepLeg && (
+        <Notice
+          isWarning
+          message={`That makes a leg of ${formatLegGradient(steepLeg)}. Check the numbers.`}
         />
-      ) : (
-        <View style={[styles.hint, LAYOUT.centered, { minHeight: height }]}>
-          <AppText variant="secondary" style={LAYOUT.centeredText}>
-            The profile draws as you type
-          </AppText>
-        </View>
       )}
-    </Surface>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { borderRadius: RADII.field },
-  heading: {
-    minHeight: 40,
-    alignContent: 'center',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-  },
   hint: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -1,20 +1,20 @@
 import { useRef, type ReactElement, type RefObject } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { toggleSign } from '../../domain/format/lengthInput';
-import { KILOMETRE, METRE, type LengthUnit } from '../../domain/format/units';
 import type { FieldErrors } from '../../domain/Result';
+import { formatOffset } from '../../domain/routes/legs';
 import type { WaypointDraft } from '../../domain/routes/waypointForm';
 import type { WaypointFormState } from '../../hooks/forms/useWaypointForm';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/metrics';
-import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { DiffIcon } from '../common/icons';
-import { PressTarget } from '../common/PressTarget';
-import { Segment } from '../forms/SegmentedControl';
+import { Checkbox } from '../forms/Checkbox';
 import { TextField } from '../forms/TextField';
+import { DistanceOriginSwitch } from './DistanceOriginSwitch';
+import { UnitSuffix, UnitSwitch } from './UnitControls';
 
 /** On iOS a return key type would add a toolbar above the keypad. */
 const KEYPAD_PROPS = {
@@ -23,41 +23,28 @@ const KEYPAD_PROPS = {
   submitBehavior: 'submit',
 } as const;
 
-function UnitSuffix({ unit }: { unit: LengthUnit }): ReactElement {
-  return (
-    <AppText aria-hidden color="onSurfaceMuted" style={styles.suffix}>
-      {unit.symbol}
-    </AppText>
-  );
+interface MoveCheckboxProps {
+  waypointCount: number;
+  offsetM: number;
+  isChecked: boolean;
+  onToggle(): void;
 }
 
-/** One control rather than two, so that it is large enough to tap. */
-function UnitSwitch({
-  unit,
-  onToggle,
-}: {
-  unit: LengthUnit;
-  onToggle(): void;
-}): ReactElement {
-  const { colors } = useTheme();
-  const otherUnit = unit === METRE ? KILOMETRE : METRE;
+function MoveCheckbox({
+  waypointCount,
+  offsetM,
+  ...checkboxProps
+}: MoveCheckboxProps): ReactElement {
+  const formatter = useFormatter();
+  const waypoints =
+    waypointCount === 1
+      ? 'later waypoint'
+      : formatter.formatCount(waypointCount, 'later waypoint');
+  const label = `Move the ${waypoints} by ${formatOffset(offsetM, formatter)}`;
   return (
-    <PressTarget
-      label={`${unit.symbol}, switch to ${otherUnit.spokenPlural}`}
-      isRepeatable
-      onPress={onToggle}
-      style={styles.unitSwitch}
-    >
-      <View style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
-        {[KILOMETRE, METRE].map(option => (
-          <Segment
-            key={option.symbol}
-            label={option.symbol}
-            isSelected={option === unit}
-          />
-        ))}
-      </View>
-    </PressTarget>
+    <Checkbox label={label} {...checkboxProps}>
+      <AppText>{label}</AppText>
+    </Checkbox>
   );
 }
 
@@ -78,7 +65,8 @@ export function WaypointInputs({
 }: WaypointInputsProps): ReactElement {
   const { isStacked } = useScreenLayout();
   const heightRef = useRef<TextInput>(null);
-  const { distanceUnit, heightUnit, toggleDistanceUnit, changeDraft } = form;
+  const { move, distanceUnit, heightUnit, toggleDistanceUnit, changeDraft } =
+    form;
 
   function handleToggleSign(): void {
     changeDraft({ height: toggleSign(form.height.text) });
@@ -87,12 +75,22 @@ export function WaypointInputs({
 
   return (
     <>
+      {form.setIsFromPrevious && (
+        <DistanceOriginSwitch
+          isFromPrevious={form.isFromPrevious}
+          onChange={form.setIsFromPrevious}
+        />
+      )}
       <View style={[LAYOUT.stack, !isStacked && styles.row]}>
         <View style={!isStacked && styles.distanceColumn}>
           <TextField
             {...KEYPAD_PROPS}
             ref={distanceRef}
-            label="Distance from start"
+            label={
+              form.isFromPrevious
+                ? 'Distance from previous'
+                : 'Distance from start'
+            }
             accessibilityHint={`In ${distanceUnit.spokenPlural}`}
             value={form.distance.text}
             error={errors.distance}
@@ -132,11 +130,18 @@ export function WaypointInputs({
           />
         </View>
       </View>
+      {move && (
+        <MoveCheckbox
+          {...move}
+          isChecked={form.draft.movesLater}
+          onToggle={() => changeDraft({ movesLater: !form.draft.movesLater })}
+        />
+      )}
       <TextField
         label="Name (optional)"
         placeholder="Name (optional)"
         isLabelHidden
-        value={form.label}
+        value={form.draft.label}
         error={errors.label}
         returnKeyType="done"
         submitBehavior="submit"
@@ -150,17 +155,4 @@ export function WaypointInputs({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   distanceColumn: { flex: 1.08 },
-  suffix: { paddingLeft: 2, paddingRight: SPACING.md },
-  unitSwitch: {
-    flexDirection: 'row',
-    alignSelf: 'stretch',
-    minHeight: MIN_TOUCH_SIZE,
-    paddingVertical: 6,
-    paddingRight: 6,
-  },
-  track: {
-    flexDirection: 'row',
-    padding: 2,
-    borderRadius: RADII.field - 2,
-  },
 });

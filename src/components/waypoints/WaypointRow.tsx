@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Waypoint } from '../../domain/entities';
-import { subtractMetres } from '../../domain/format/exactNumbers';
 import type { ProfileStats } from '../../domain/routes/profile';
-import { formatPointDistance } from '../../domain/routes/profileText';
+import { summarizeWaypoint } from '../../domain/routes/waypointSummary';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { WaypointActions } from '../../hooks/useWaypointActions';
 import { getGroupPosition } from '../common/GroupedRow';
@@ -22,20 +21,16 @@ export function WaypointRow({
   stats,
   actions,
 }: WaypointRowProps): ReactElement {
-  const distance = formatPointDistance(waypoints, index, useFormatter());
-  const waypoint = waypoints[index];
   return (
     <WaypointRowView
-      waypoint={waypoint}
+      {...summarizeWaypoint(
+        waypoints,
+        index,
+        useFormatter(),
+        stats.hasProfile && index === stats.highIndex,
+      )}
+      waypoint={waypoints[index]}
       index={index}
-      distanceText={distance.text}
-      spokenDistance={distance.spoken}
-      riseM={
-        index === 0
-          ? 0
-          : subtractMetres(waypoint.heightM, waypoints[index - 1].heightM)
-      }
-      isHighPoint={stats.hasProfile && index === stats.highIndex}
       actions={actions}
       {...getGroupPosition(index, waypoints.length)}
     />

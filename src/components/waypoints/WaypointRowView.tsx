@@ -2,8 +2,8 @@ import { memo, useCallback, useContext, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import type { Formatter } from '../../domain/format/formatter';
-import { useFormatter } from '../../hooks/useFormatter';
+import type { Waypoint } from '../../domain/entities';
+import type { WaypointSummary } from '../../domain/routes/waypointSummary';
 import type { WaypointActions } from '../../hooks/useWaypointActions';
 import { LAYOUT } from '../../styles/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../styles/metrics';
@@ -16,36 +16,22 @@ import { PressTarget } from '../common/PressTarget';
 import { RaiseRowContext } from './RaisedRow';
 import { ROW_HEIGHT, useDragToReorder } from './useDragToReorder';
 import { useSwipeToDelete } from './useSwipeToDelete';
-import { WaypointSummary, type WaypointSummaryProps } from './WaypointSummary';
+import { WaypointFigures } from './WaypointFigures';
 
 const ROW_ACTIONS = [
   { name: 'delete', label: 'Delete' },
   { name: 'move', label: 'Move' },
 ];
 
-function describeRow(
-  { waypoint, spokenDistance, riseM, isHighPoint }: WaypointSummaryProps,
-  { formatHeight }: Formatter,
-): string {
-  return [
-    spokenDistance,
-    waypoint.label,
-    `height ${formatHeight(waypoint.heightM).spoken}`,
-    riseM !== 0 &&
-      `${riseM > 0 ? 'up' : 'down'} ${formatHeight(Math.abs(riseM)).spoken}`,
-    isHighPoint && 'high point',
-  ]
-    .filter(Boolean)
-    .join(', ');
-}
-
-interface WaypointRowViewProps extends GroupPosition, WaypointSummaryProps {
+interface WaypointRowViewProps extends GroupPosition, WaypointSummary {
+  waypoint: Waypoint;
   index: number;
   actions: WaypointActions;
 }
 
 /** Tap to edit, swipe left to delete, drag by the handle. */
 export const WaypointRowView = memo(function WaypointRowContent({
+  waypoint,
   index,
   actions,
   isFirst,
@@ -53,8 +39,6 @@ export const WaypointRowView = memo(function WaypointRowContent({
   ...summary
 }: WaypointRowViewProps): ReactElement {
   const { colors } = useTheme();
-  const formatter = useFormatter();
-  const { waypoint } = summary;
   const position = { isFirst, isLast };
 
   const raiseRow = useContext(RaiseRowContext);
@@ -127,13 +111,13 @@ export const WaypointRowView = memo(function WaypointRowContent({
           >
             <PressTarget
               isRow
-              label={describeRow(summary, formatter)}
+              label={summary.spoken}
               accessibilityActions={ROW_ACTIONS}
               onAccessibilityAction={handleAction}
               onPress={handlePress}
               style={styles.summary}
             >
-              <WaypointSummary {...summary} />
+              <WaypointFigures {...summary} />
             </PressTarget>
             <GestureDetector gesture={drag}>
               <View

@@ -18,6 +18,10 @@ export function normalizeMetres(metres: number): number {
   return toMetres(toMicrometres(metres)) + 0;
 }
 
+export function addMetres(firstM: number, secondM: number): number {
+  return toMetres(toMicrometres(firstM) + toMicrometres(secondM));
+}
+
 export function subtractMetres(minuendM: number, subtrahendM: number): number {
   return toMetres(toMicrometres(minuendM) - toMicrometres(subtrahendM));
 }

@@ -10,6 +10,7 @@ import {
   ARABIC_DECIMAL_MARK,
   parseGrouped,
   parseUngrouped,
+  splitLength,
   splitSign,
   toNumber,
   type Numeral,
@@ -18,10 +19,9 @@ import { convertToMetres, toScaledInteger, type LengthUnit } from './units';
 
 const GROUP_SIZE = 3;
 
-function removeSuffix(text: string, suffix: string): string {
-  return text.toLowerCase().endsWith(suffix)
-    ? text.slice(0, -suffix.length).trim()
-    : text;
+/** Where three decimals are valid (km, mi), "1,200" is a fraction and not a thousands group. */
+export function allowsGrouping(unit: LengthUnit): boolean {
+  return unit.inputDecimalCount < GROUP_SIZE;
 }
 
 /** Whether `numeral` could also be a whole number with one thousands group. */
@@ -55,32 +55,30 @@ function describeAmbiguity(
   return `Is this ${large} or ${small}? Type ${whole} or ${typeableSmall}`;
 }
 
-/** Parses typed text into metres. It checks the syntax and the decimal count, but no range. */
+/** Parses typed text into metres, from its own unit if it has one. It checks the syntax and the decimal count, but no range. */
 export function parseLength(
   text: string,
-  unit: LengthUnit,
+  fieldUnit: LengthUnit,
   separators: NumberSeparators,
   missingMessage: string,
 ): Result<number> {
-  const { sign, digits } = splitSign(removeSuffix(text.trim(), unit.symbol));
+  const { sign, digits, unit = fieldUnit } = splitLength(text);
   if (digits === '') {
     return { error: missingMessage };
   }
 
-  // Where three decimals are valid (km, mi), "1,200" is a fraction and not a thousands group.
-  const allowsGrouping = unit.inputDecimalCount < GROUP_SIZE;
   const ungrouped = parseUngrouped(digits);
-  if (allowsGrouping && ungrouped && isAmbiguous(ungrouped, separators)) {
+  if (allowsGrouping(unit) && ungrouped && isAmbiguous(ungrouped, separators)) {
     return { error: describeAmbiguity(ungrouped, unit, separators) };
   }
-  const numeral = (allowsGrouping && parseGrouped(digits)) || ungrouped;
+  const numeral = (allowsGrouping(unit) && parseGrouped(digits)) || ungrouped;
   if (numeral === undefined) {
     return { error: `Enter a number of ${unit.spokenPlural}` };
   }
 
   // "0.500" m is neither a valid group nor clearly half a metre.
   const resemblesGroup =
-    allowsGrouping &&
+    allowsGrouping(unit) &&
     numeral === ungrouped &&
     numeral.fraction.length === GROUP_SIZE;
   if (

@@ -1,3 +1,5 @@
+import { FOOT, KILOMETRE, METRE, MILE, type LengthUnit } from './units';
+
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 export const ARABIC_DECIMAL_MARK = '\u066b';
@@ -8,11 +10,32 @@ const DECIMAL_NUMBER = /^(\d*)(?:([.,\u066b])(\d*))?$/;
 const GROUPED_NUMBER =
   /^([1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2)([.,\u066b])(\d*))?$/;
 
+const UNIT_SUFFIX = /^(.*[\d.,]) ?([a-z]+|')\.?$/i;
+
+const UNITS_BY_NAME = new Map(
+  (
+    [
+      [KILOMETRE, 'km kms kilometre kilometres kilometer kilometers'],
+      [METRE, 'm metre metres meter meters'],
+      [MILE, 'mi mile miles'],
+      [FOOT, "ft foot feet '"],
+    ] as const
+  ).flatMap(([unit, names]) =>
+    names.split(' ').map(name => [name, unit] as const),
+  ),
+);
+
+export function findUnit(name: string): LengthUnit | undefined {
+  return UNITS_BY_NAME.get(name.toLowerCase());
+}
+
 /** The parts of a typed or pasted length. */
 export interface NumberText {
   sign: string;
   /** With their marks. They are not validated. */
   digits: string;
+  /** The unit that follows the number. */
+  unit?: LengthUnit;
 }
 
 /** One way to understand `NumberText.digits`. */
@@ -37,6 +60,14 @@ function toAscii(text: string): string {
 export function splitSign(text: string): NumberText {
   const [, sign, digits] = SIGNED_NUMBER.exec(toAscii(text))!;
   return { sign, digits };
+}
+
+/** "-1,200 ft." has the sign "-", the digits "1,200" and the unit foot. */
+export function splitLength(text: string): NumberText {
+  const { sign, digits } = splitSign(text);
+  const [, number, suffix] = UNIT_SUFFIX.exec(digits) ?? [];
+  const unit = suffix === undefined ? undefined : findUnit(suffix);
+  return unit === undefined ? { sign, digits } : { sign, digits: number, unit };
 }
 
 /** Understands "1,200" as 1.2. */

@@ -69,7 +69,8 @@ export function formatList(items: readonly string[]): string {
 
 /** Cuts `text` to `maxLength` code points. The end stays, because it often tells two names apart. */
 export function shortenInMiddle(text: string, maxLength: number): string {
-  const codePoints = Array.from(text);
+  // A text has no more code points than UTF-16 units.
+  const codePoints = text.length > maxLength ? Array.from(text) : [];
   if (codePoints.length <= maxLength) {
     return text;
   }

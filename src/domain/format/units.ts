@@ -58,6 +58,7 @@ export interface DisplayUnits {
 
 export const DISPLAY_UNITS: Record<UnitSystem, DisplayUnits> = {
   metric: { distanceUnit: KILOMETRE, heightUnit: METRE },
+  milesAndMetres: { distanceUnit: MILE, heightUnit: METRE },
   imperial: { distanceUnit: MILE, heightUnit: FOOT },
 };
 
@@ -81,4 +82,13 @@ export function convertToUnit(metres: number, unit: LengthUnit): number {
 /** Rounded to whole micrometres. */
 export function convertToMetres(value: number, unit: LengthUnit): number {
   return normalizeMetres(value * toMetres(unit.sizeUm));
+}
+
+/** The nearest length that can be typed in `unit`. */
+export function roundToTypeable(metres: number, unit: LengthUnit): number {
+  const { inputDecimalCount, sizeUm } = unit;
+  return toMetres(
+    toScaledInteger(metres, unit, inputDecimalCount) *
+      (sizeUm / 10 ** inputDecimalCount),
+  );
 }

@@ -1,4 +1,5 @@
 import type { ProfilePoint, Waypoint } from '../entities';
+import { getLeg, isImplausiblySteep, type Leg } from './legs';
 import {
   computeProfileStats,
   findInsertionIndex,
@@ -14,6 +15,8 @@ export interface DraftProfile {
   draftIndex?: number;
   /** The waypoint before the typed distance, or the last one until a distance is valid. */
   previousWaypoint?: Waypoint;
+  /** A leg to or from the typed point that suggests a typing error. */
+  steepLeg?: Leg;
 }
 
 export function createDraftProfile(
@@ -33,5 +36,10 @@ export function createDraftProfile(
     stats: computeProfileStats(points),
     draftIndex: isComplete ? index : undefined,
     previousWaypoint: otherWaypoints[index - 1],
+    steepLeg: isComplete
+      ? [getLeg(points, index), getLeg(points, index + 1)].find(
+          leg => leg && isImplausiblySteep(leg),
+        )
+      : undefined,
   };
 }

@@ -11,6 +11,8 @@ import {
 
 export type RouteTransform = 'duplicate' | 'reverse' | 'thereAndBack';
 
+export const PROFILE_REQUIRED_MESSAGE = 'Add at least two waypoints first';
+
 const NAME_SUFFIXES: Record<RouteTransform, string> = {
   duplicate: ' (copy)',
   reverse: ' (reversed)',
@@ -38,7 +40,7 @@ export function findTransformError(
     return undefined;
   }
   if (waypoints.length < 2) {
-    return 'Add at least two waypoints first';
+    return PROFILE_REQUIRED_MESSAGE;
   }
   if (waypoints[0].distanceM !== 0) {
     return 'Add a waypoint at 0 first, or the way back would come out too short';

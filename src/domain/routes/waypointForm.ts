@@ -1,40 +1,35 @@
 import type { Waypoint, WaypointFields } from '../entities';
+import { subtractMetres } from '../format/exactNumbers';
 import {
   checkRange,
   formatLengthInput,
   parseLength,
 } from '../format/lengthInput';
-import {
-  formatCount,
-  formatShortestDecimal,
-  type NumberSeparators,
-} from '../format/numberFormat';
+import type { NumberSeparators } from '../format/numberFormat';
 import { parseOptionalText } from '../format/text';
-import { KILOMETRE, type DisplayUnits, type LengthUnit } from '../format/units';
-import {
-  DISTANCE_RANGE_M,
-  HEIGHT_RANGE_M,
-  isInRange,
-  MAX_WAYPOINTS_PER_ROUTE,
-  WAYPOINT_LABEL_RULE,
-} from '../limits';
+import type { LengthUnit } from '../format/units';
+import { HEIGHT_RANGE_M, WAYPOINT_LABEL_RULE } from '../limits';
 import type { FieldErrors, Result } from '../Result';
 import {
-  DUPLICATE_DISTANCE_MESSAGE,
-  hasDuplicateDistance,
-} from './duplicateDistances';
+  findMoveError,
+  findPositionError,
+  parseDistance,
+  type DistanceContext,
+} from './distanceRules';
+import { shiftPoints } from './legs';
+import { findInsertionIndex } from './profile';
 
 /** `null` marks a numeric field that the user has not typed in. */
 export interface WaypointDraft {
   distance: string | null;
   height: string | null;
   label: string;
+  /** The later waypoints follow a change of the distance. */
+  movesLater: boolean;
 }
 
-export interface WaypointFormContext extends DisplayUnits {
-  separators: NumberSeparators;
-  /** The route's waypoints in distance order, without the one being edited. */
-  otherWaypoints: readonly Waypoint[];
+export interface WaypointFormContext extends DistanceContext {
+  heightUnit: LengthUnit;
   editedWaypoint?: Waypoint;
 }
 
@@ -66,59 +61,6 @@ function resolveField(
   return { text, isChanged, result };
 }
 
-/** Detects metres typed into a kilometre field. The unit is suggested, never assumed. */
-function findUnitHint(
-  distanceM: number,
-  { distanceUnit, separators }: WaypointFormContext,
-): string | undefined {
-  const typedNumber = distanceM / 1000;
-  if (
-    distanceUnit !== KILOMETRE ||
-    distanceM <= DISTANCE_RANGE_M.max ||
-    !isInRange(typedNumber, DISTANCE_RANGE_M)
-  ) {
-    return undefined;
-  }
-  const limit = formatLengthInput(DISTANCE_RANGE_M.max, KILOMETRE, separators);
-  const suggestion = formatShortestDecimal(distanceM, 3, separators);
-  return `Up to ${limit}\u00a0km. For ${suggestion}\u00a0m, switch to m`;
-}
-
-function parseDistance(
-  text: string,
-  context: WaypointFormContext,
-): Result<number> {
-  const { distanceUnit, separators, otherWaypoints } = context;
-  const { value: distanceM, error } = parseLength(
-    text,
-    distanceUnit,
-    separators,
-    'Enter a distance',
-  );
-  if (error !== undefined) {
-    return { error };
-  }
-  const unitHint = findUnitHint(distanceM, context);
-  if (unitHint !== undefined) {
-    return { error: unitHint };
-  }
-  if (otherWaypoints.length >= MAX_WAYPOINTS_PER_ROUTE) {
-    return {
-      error: `A route can have up to ${formatCount(MAX_WAYPOINTS_PER_ROUTE, 'waypoint', separators)}`,
-    };
-  }
-  const result = checkRange(
-    distanceM,
-    DISTANCE_RANGE_M,
-    distanceUnit,
-    separators,
-  );
-  return result.error === undefined &&
-    hasDuplicateDistance(otherWaypoints, distanceM, distanceUnit)
-    ? { error: DUPLICATE_DISTANCE_MESSAGE }
-    : result;
-}
-
 function parseHeight(
   text: string,
   { heightUnit, separators }: WaypointFormContext,
@@ -134,33 +76,74 @@ function parseHeight(
     : { error };
 }
 
+export interface WaypointEdit {
+  fields: WaypointFields;
+  movesLater: boolean;
+}
+
 export interface WaypointForm {
   distance: LengthField;
   height: LengthField;
   isChanged: boolean;
-  result: Result<WaypointFields, FieldErrors<keyof WaypointDraft>>;
+  /** On offer while an edited distance differs, and there are later waypoints. */
+  move?: { waypointCount: number; offsetM: number };
+  /** As they would be after saving. */
+  otherWaypoints: readonly Waypoint[];
+  result: Result<WaypointEdit, FieldErrors<keyof WaypointDraft>>;
+}
+
+/** The distance field, with the move of later waypoints that it offers or makes. */
+function evaluateDistance(
+  draft: WaypointDraft,
+  context: WaypointFormContext,
+): Pick<WaypointForm, 'distance' | 'move' | 'otherWaypoints'> {
+  const { editedWaypoint, otherWaypoints, distanceUnit, separators } = context;
+  const prefilledM =
+    editedWaypoint?.distanceM ?? (otherWaypoints.length === 0 ? 0 : undefined);
+  const field = resolveField(
+    draft.distance,
+    prefilledM,
+    distanceUnit,
+    separators,
+    text => parseDistance(text, context),
+  );
+  const distanceM = field.result.value;
+  if (distanceM === undefined || distanceM === prefilledM) {
+    return { distance: field, otherWaypoints };
+  }
+
+  const fromM = editedWaypoint?.distanceM ?? Infinity;
+  const laterIndex = findInsertionIndex(otherWaypoints, fromM);
+  const waypointCount = otherWaypoints.length - laterIndex;
+  const move =
+    waypointCount > 0
+      ? { waypointCount, offsetM: subtractMetres(distanceM, fromM) }
+      : undefined;
+  const isMoving = move !== undefined && draft.movesLater;
+  const error = isMoving
+    ? findMoveError(fromM, distanceM, context)
+    : findPositionError(distanceM, context);
+  if (error !== undefined) {
+    return { distance: { ...field, result: { error } }, move, otherWaypoints };
+  }
+  return {
+    distance: field,
+    move,
+    otherWaypoints: isMoving
+      ? [
+          ...otherWaypoints.slice(0, laterIndex),
+          ...shiftPoints(otherWaypoints.slice(laterIndex), move.offsetM),
+        ]
+      : otherWaypoints,
+  };
 }
 
 export function evaluateWaypointDraft(
   draft: WaypointDraft,
   context: WaypointFormContext,
 ): WaypointForm {
-  const {
-    editedWaypoint,
-    otherWaypoints,
-    distanceUnit,
-    heightUnit,
-    separators,
-  } = context;
-  const prefilledDistanceM =
-    editedWaypoint?.distanceM ?? (otherWaypoints.length === 0 ? 0 : undefined);
-  const distance = resolveField(
-    draft.distance,
-    prefilledDistanceM,
-    distanceUnit,
-    separators,
-    text => parseDistance(text, context),
-  );
+  const { editedWaypoint, heightUnit, separators } = context;
+  const { distance, move, otherWaypoints } = evaluateDistance(draft, context);
   const height = resolveField(
     draft.height,
     editedWaypoint?.heightM,
@@ -169,32 +152,34 @@ export function evaluateWaypointDraft(
     text => parseHeight(text, context),
   );
   const label = parseOptionalText(draft.label, WAYPOINT_LABEL_RULE);
-  const isValid =
-    distance.result.error === undefined &&
-    height.result.error === undefined &&
-    label.error === undefined;
+  const distanceM = distance.result.value;
+  const heightM = height.result.value;
 
   return {
     distance,
     height,
+    move,
+    otherWaypoints,
     isChanged:
       distance.isChanged ||
       height.isChanged ||
       draft.label !== (editedWaypoint?.label ?? ''),
-    result: isValid
-      ? {
-          value: {
-            distanceM: distance.result.value!,
-            heightM: height.result.value!,
-            label: label.value,
+    result:
+      distanceM !== undefined &&
+      heightM !== undefined &&
+      label.error === undefined
+        ? {
+            value: {
+              fields: { distanceM, heightM, label: label.value },
+              movesLater: move !== undefined && draft.movesLater,
+            },
+          }
+        : {
+            error: {
+              distance: distance.result.error,
+              height: height.result.error,
+              label: label.error,
+            },
           },
-        }
-      : {
-          error: {
-            distance: distance.result.error,
-            height: height.result.error,
-            label: label.error,
-          },
-        },
   };
 }

@@ -1,25 +1,27 @@
 import { useMemo } from 'react';
-import type { Waypoint, WaypointFields } from '../../domain/entities';
+import type { Waypoint } from '../../domain/entities';
 import { KILOMETRE, METRE, type LengthUnit } from '../../domain/format/units';
 import {
   evaluateWaypointDraft,
   type WaypointDraft,
+  type WaypointEdit,
   type WaypointForm,
 } from '../../domain/routes/waypointForm';
-import { distanceInputUnitChanged } from '../../store/sessionSlice';
+import { distanceInputChanged } from '../../store/sessionSlice';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { useFormatter } from '../useFormatter';
 import { useDraftQueue } from './useDraftQueue';
 import type { RepeatableForm } from './useRepeatedSave';
 
 export interface WaypointFormState
-  extends WaypointForm, RepeatableForm<WaypointFields> {
-  label: string;
-
+  extends WaypointForm, RepeatableForm<WaypointEdit> {
+  draft: WaypointDraft;
   distanceUnit: LengthUnit;
   heightUnit: LengthUnit;
-  otherWaypoints: readonly Waypoint[];
-  /** `undefined` in imperial, which has one distance unit. */
+  isFromPrevious: boolean;
+  /** `undefined` where the distance can only be from the start. */
+  setIsFromPrevious?: (isFromPrevious: boolean) => void;
+  /** `undefined` in miles, which have no smaller unit here. */
   toggleDistanceUnit?: () => void;
   changeDraft(changes: Partial<WaypointDraft>): void;
 }
@@ -30,20 +32,25 @@ export function useWaypointForm(
 ): WaypointFormState {
   const dispatch = useAppDispatch();
   const { distanceUnit: displayUnit, heightUnit, separators } = useFormatter();
-  const isInMetres = useAppSelector(
-    state => state.session.isDistanceTypedInMetres,
-  );
+  const distanceInput = useAppSelector(state => state.session.distanceInput);
   const { draft, hasQueuedDraft, changeDraft, advanceDraft } =
     useDraftQueue<WaypointDraft>({
       distance: null,
       height: null,
       label: editedWaypoint?.label ?? '',
+      movesLater: false,
     });
 
   const isMetric = displayUnit === KILOMETRE;
-  const distanceUnit = isMetric && isInMetres ? METRE : displayUnit;
+  const distanceUnit =
+    isMetric && distanceInput.isInMetres ? METRE : displayUnit;
+  const canAddLeg = editedWaypoint === undefined && waypoints.length > 0;
+  const isFromPrevious = canAddLeg && distanceInput.isFromPrevious;
   const otherWaypoints = useMemo(
-    () => waypoints.filter(({ id }) => id !== editedWaypoint?.id),
+    () =>
+      editedWaypoint
+        ? waypoints.filter(({ id }) => id !== editedWaypoint.id)
+        : waypoints,
     [waypoints, editedWaypoint],
   );
   const form = evaluateWaypointDraft(draft, {
@@ -52,6 +59,7 @@ export function useWaypointForm(
     separators,
     otherWaypoints,
     editedWaypoint,
+    isFromPrevious,
   });
 
   function toggleDistanceUnit(): void {
@@ -59,19 +67,28 @@ export function useWaypointForm(
     if (!form.distance.isChanged) {
       changeDraft({ distance: null });
     }
-    dispatch(distanceInputUnitChanged(!isInMetres));
+    dispatch(distanceInputChanged({ isInMetres: !distanceInput.isInMetres }));
   }
 
   return {
     ...form,
-    label: draft.label,
+    draft,
     hasQueuedDraft,
     distanceUnit,
     heightUnit,
-    otherWaypoints,
+    isFromPrevious,
+    setIsFromPrevious: canAddLeg
+      ? value => dispatch(distanceInputChanged({ isFromPrevious: value }))
+      : undefined,
     toggleDistanceUnit: isMetric ? toggleDistanceUnit : undefined,
     changeDraft,
     validateForm: () => form.result,
-    advanceForm: () => advanceDraft({ distance: '', height: null, label: '' }),
+    advanceForm: () =>
+      advanceDraft({
+        distance: '',
+        height: null,
+        label: '',
+        movesLater: false,
+      }),
   };
 }

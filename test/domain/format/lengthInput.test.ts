@@ -32,6 +32,11 @@ test.each([
   ['0.001', 'mi', 1.609344],
   ['1001', 'ft', 305.1048],
   [' 8 km ', 'km', 8000],
+  ['873 m', 'ft', 873],
+  ['2570 ft.', 'm', 783.336],
+  ["8,367'", 'm', 2550.2616],
+  ['1,200 m', 'km', 1200],
+  ['2 Miles', 'km', 3218.688],
 ] as const)('%j %s is %d m', (text, symbol, value) => {
   expect(parseInUnit(text, symbol)).toEqual({ value });
 });
@@ -118,7 +123,7 @@ describe('errors', () => {
     '1٫200٫500',
     '--5',
     'Infinity',
-    '2 km',
+    '2 yd',
   ])('%j is not a number of metres', text => {
     expect(parseInUnit(text, 'm')).toEqual({
       error: 'Enter a number of metres',

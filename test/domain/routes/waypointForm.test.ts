@@ -17,7 +17,7 @@ function evaluateDraft(
   context: Partial<WaypointFormContext> = {},
 ) {
   return evaluateWaypointDraft(
-    { distance: null, height: null, label: '', ...draft },
+    { distance: null, height: null, label: '', movesLater: false, ...draft },
     {
       ...METRIC,
       separators: ENGLISH_SEPARATORS,
@@ -35,7 +35,10 @@ test('a valid draft gives fields in metres', () => {
   });
 
   expect(form.result).toEqual({
-    value: { distanceM: 6000, heightM: 500, label: 'Summit cairn' },
+    value: {
+      fields: { distanceM: 6000, heightM: 500, label: 'Summit cairn' },
+      movesLater: false,
+    },
   });
 });
 
@@ -203,7 +206,9 @@ describe('editing in imperial', () => {
   });
 
   test('changing only the label keeps the stored numbers', () => {
-    expect(evaluateDraft({ label: 'Col' }, context).result.value).toEqual({
+    expect(
+      evaluateDraft({ label: 'Col' }, context).result.value?.fields,
+    ).toEqual({
       distanceM: 2000,
       heightM: 500,
       label: 'Col',
@@ -212,7 +217,7 @@ describe('editing in imperial', () => {
 
   test('changing the height keeps the stored distance', () => {
     expect(
-      evaluateDraft({ height: '1000' }, context).result.value,
+      evaluateDraft({ height: '1000' }, context).result.value?.fields,
     ).toMatchObject({ distanceM: 2000, heightM: 304.8 });
   });
 
@@ -230,5 +235,76 @@ describe('editing in imperial', () => {
     expect(
       evaluateDraft({}, { ...IMPERIAL, editedWaypoint: highest }).height,
     ).toMatchObject({ text: '29527.6', result: { value: 9000 } });
+  });
+});
+
+describe('a distance from the previous waypoint', () => {
+  const context = {
+    isFromPrevious: true,
+    otherWaypoints: buildWaypoints({
+      heightsM: [100, 400],
+      distancesM: [0, 1300],
+    }),
+  };
+
+  test.each(['0.9', '+0.9'])('%j is added to the last distance', distance => {
+    expect(evaluateDraft({ distance }, context).distance.result).toEqual({
+      value: 2200,
+    });
+  });
+
+  test.each([
+    ['0', DUPLICATE_MESSAGE],
+    ['-0.5', 'Enter 0 to 500\u00a0km'],
+    ['499', 'Too far: a route can be 0 to 500\u00a0km'],
+  ])('%j is rejected', (distance, error) => {
+    expect(evaluateDraft({ distance }, context).distance.result).toEqual({
+      error,
+    });
+  });
+});
+
+test('"+1.3" from the start points to From previous', () => {
+  expect(evaluateDraft({ distance: '+1.3' }).distance.result.error).toBe(
+    'Remove the +, or add the leg with “From previous”',
+  );
+});
+
+test('after a waypoint at 495 km, 502 is out of range', () => {
+  const otherWaypoints = [buildWaypoint({ distanceM: 495_000 })];
+
+  expect(
+    evaluateDraft({ distance: '502' }, { otherWaypoints }).distance.result
+      .error,
+  ).toBe('Enter 0 to 500\u00a0km');
+});
+
+describe('moving the later waypoints', () => {
+  const [first, editedWaypoint, ...later] = buildWaypoints({
+    heightsM: [1, 2, 3, 4],
+  });
+  const context = { editedWaypoint, otherWaypoints: [first, ...later] };
+
+  test('is not offered while the distance is unchanged', () => {
+    expect(evaluateDraft({ height: '9' }, context).move).toBeUndefined();
+  });
+
+  test('is offered for a distance that is otherwise a duplicate', () => {
+    expect(evaluateDraft({ distance: '4' }, context)).toMatchObject({
+      move: { waypointCount: 2, offsetM: 2000 },
+      result: { error: { distance: DUPLICATE_MESSAGE } },
+    });
+  });
+
+  test.each([
+    ['0', 'To move the later waypoints, stay after the previous one'],
+    [
+      '496.001',
+      'Too far for the last waypoint: a route can be 0 to 500\u00a0km',
+    ],
+  ])('to %j km is rejected', (distance, error) => {
+    expect(
+      evaluateDraft({ distance, movesLater: true }, context).distance.result,
+    ).toEqual({ error });
   });
 });

@@ -1,0 +1,102 @@
+import { range } from 'd3-array';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { summarizeWaypoint } from '../../domain/routes/waypointSummary';
+import type { TableRow } from '../../domain/table/cells';
+import {
+  createRemark,
+  type LineRemark,
+  type TableWaypoints,
+} from '../../domain/table/tableWaypoints';
+import { useFormatter } from '../../hooks/useFormatter';
+import { SPACING } from '../../styles/metrics';
+import { GroupedList } from '../common/GroupedList';
+import { GroupedRow } from '../common/GroupedRow';
+import { CircleAlertIcon } from '../common/icons';
+import { ReadableGroup } from '../common/ReadableGroup';
+import { RowContent } from '../common/RowContent';
+import { SectionHeader } from '../common/SectionHeader';
+import { ROW_HEIGHT } from '../waypoints/useDragToReorder';
+import { WaypointFigures } from '../waypoints/WaypointFigures';
+
+interface TableResultListProps {
+  header: ReactElement;
+  preamble: readonly TableRow[];
+  result?: TableWaypoints;
+}
+
+/** A line's remark, or the index of a waypoint. */
+type ResultItem = LineRemark | number;
+
+/** The lines that were left out or changed, and then the waypoints. */
+export function TableResultList({
+  header,
+  preamble,
+  result,
+}: TableResultListProps): ReactElement {
+  const formatter = useFormatter();
+  const groups = useMemo(() => {
+    if (result === undefined) {
+      return [];
+    }
+    const { omittedLines, shortenedNames, waypoints } = result;
+    const allGroups: { title: string; items: ResultItem[] }[] = [
+      {
+        title: `${formatter.formatCount(omittedLines.length, 'line')} left out`,
+        items: omittedLines,
+      },
+      {
+        title: `${formatter.formatCount(shortenedNames.length, 'name')} shortened`,
+        items: shortenedNames,
+      },
+      {
+        title: 'Above the table',
+        items: preamble.map(row =>
+          createRemark(row, 'is a title, not a waypoint'),
+        ),
+      },
+      { title: 'Waypoints', items: range(waypoints.length) },
+    ];
+    return allGroups.filter(({ items }) => items.length > 0);
+  }, [result, preamble, formatter]);
+
+  function renderItem(item: ResultItem): ReactElement {
+    if (typeof item !== 'number') {
+      return (
+        <View accessible>
+          <RowContent
+            icon={CircleAlertIcon}
+            title={`Line ${item.lineNumber} ${item.reason}`}
+            subtitle={item.text}
+          />
+        </View>
+      );
+    }
+    const summary = summarizeWaypoint(result!.waypoints, item, formatter);
+    return (
+      <ReadableGroup label={summary.spoken} style={styles.waypoint}>
+        <WaypointFigures {...summary} />
+      </ReadableGroup>
+    );
+  }
+
+  return (
+    <GroupedList
+      groups={groups}
+      header={header}
+      renderHeading={({ title }) => <SectionHeader title={title} />}
+      renderItem={(item: ResultItem, position) => (
+        <GroupedRow {...position}>{renderItem(item)}</GroupedRow>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  waypoint: {
+    minHeight: ROW_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 6,
+  },
+});
