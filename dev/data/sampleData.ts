@@ -96,6 +96,16 @@ const SAMPLE_ROUTES: readonly RouteSeed[] = [
       weather: WEATHER_KINDS[index],
     })),
   },
+  {
+    name: 'Reservoir stroll',
+    points: [
+      [0, 186],
+      [900, 204],
+      [1600, 231, 'Dam'],
+      [2500, 198],
+      [3400, 186],
+    ],
+  },
   { name: 'Glen traverse', points: [[0, 120]] },
 ];
 

@@ -81,7 +81,7 @@ export const ROUTE_STATES: ScreenState[] = [
     query: 'data=large',
     prepare: async page => {
       await searchAndOpenRoute(page, 'The long trail', /^Show all/);
-      await getField(page, 'Go to distance (km)').fill('250');
+      await getField(page, 'Name or distance (km)').fill('250');
     },
   },
   createRouteState(

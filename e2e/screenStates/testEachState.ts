@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { test } from '../support/test';
 import { ENTRY_STATES } from './entryStates';
+import { PLANNING_STATES } from './planningStates';
 import { ROUTE_STATES } from './routeStates';
 import { showState } from './screenState';
 import { TAB_STATES } from './tabStates';
@@ -37,7 +38,12 @@ export function testEachState(
   size: DisplaySize,
   inspect: (page: Page, stateName: string) => Promise<void>,
 ) {
-  for (const state of [...ROUTE_STATES, ...ENTRY_STATES, ...TAB_STATES]) {
+  for (const state of [
+    ...ROUTE_STATES,
+    ...ENTRY_STATES,
+    ...PLANNING_STATES,
+    ...TAB_STATES,
+  ]) {
     test.describe(state.name, () => {
       test.use({
         viewport: size.viewport,

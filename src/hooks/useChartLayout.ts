@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
-import type { ProfileStats } from '../domain/routes/profile';
 import {
   computeProfileChartLayout,
   type ProfileChartLayout,
 } from '../domain/charts/profileChartLayout';
+import type { WaypointFields } from '../domain/entities';
+import type { ProfileStats } from '../domain/routes/profile';
 import { BORDER_WIDTH } from '../styles/metrics';
 import { TEXT_STYLES } from '../styles/typography';
 import { useFormatter } from './useFormatter';
@@ -23,14 +24,21 @@ export function useChartMetrics(): { width: number; fontSize: number } {
 }
 
 export function useProfileChartLayout(
+  points: readonly WaypointFields[],
   stats: ProfileStats,
   height: number,
 ): ProfileChartLayout {
   const formatter = useFormatter();
   const { width, fontSize } = useChartMetrics();
+  const hasNamedHighPoint = points[stats.highIndex]?.label != null;
   return useMemo(
     () =>
-      computeProfileChartLayout(stats, { width, height, fontSize }, formatter),
-    [stats, width, height, fontSize, formatter],
+      computeProfileChartLayout(
+        stats,
+        { width, height, fontSize },
+        formatter,
+        hasNamedHighPoint,
+      ),
+    [stats, width, height, fontSize, formatter, hasNamedHighPoint],
   );
 }

@@ -8,6 +8,7 @@ import { DoubleTapOverlay } from '../components/common/DoubleTapGuard';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { AllWaypointsScreen } from '../screens/AllWaypointsScreen';
 import { CheckTableScreen } from '../screens/CheckTableScreen';
+import { ChooseWaypointSheet } from '../screens/ChooseWaypointSheet';
 import { DatabaseErrorScreen } from '../screens/DatabaseErrorScreen';
 import { DeleteAllDataSheet } from '../screens/DeleteAllDataSheet';
 import { DeleteRouteSheet } from '../screens/DeleteRouteSheet';
@@ -18,6 +19,7 @@ import { RestoreScreen } from '../screens/RestoreScreen';
 import { ReviewWalksScreen } from '../screens/ReviewWalksScreen';
 import { RouteDetailScreen } from '../screens/RouteDetailScreen';
 import { RouteMenuSheet } from '../screens/RouteMenuSheet';
+import { SectionScreen } from '../screens/SectionScreen';
 import { SlopesScreen } from '../screens/SlopesScreen';
 import { StartOverSheet } from '../screens/StartOverSheet';
 import { WalkEditorSheet } from '../screens/WalkEditorSheet';
@@ -93,11 +95,16 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="WalkingHours" component={WalkingHoursScreen} />
             <Stack.Screen name="Restore" component={RestoreScreen} />
             <Stack.Screen name="CheckTable" component={CheckTableScreen} />
+            <Stack.Screen name="Section" component={SectionScreen} />
             <Stack.Group screenOptions={SHEET_OPTIONS}>
               <Stack.Screen name="NewRoute" component={NewRouteSheet} />
               <Stack.Screen name="EditRoute" component={EditRouteSheet} />
               <Stack.Screen name="RouteMenu" component={RouteMenuSheet} />
               <Stack.Screen name="PasteTable" component={PasteTableSheet} />
+              <Stack.Screen
+                name="ChooseWaypoint"
+                component={ChooseWaypointSheet}
+              />
               <Stack.Screen name="DeleteRoute" component={DeleteRouteSheet} />
               <Stack.Screen
                 name="WaypointEditor"

@@ -17,6 +17,8 @@ export type StackParams = {
   WalkHistory: RouteIdParam;
   ReviewWalks: RouteIdParam;
   CheckTable: RouteIdParam & { text: string };
+  /** The ends default to the first and the last waypoint. */
+  Section: RouteIdParam & { fromId?: string; toId?: string };
   WalkingHours: undefined;
   Restore: undefined;
   DatabaseError: undefined;
@@ -25,6 +27,7 @@ export type StackParams = {
   EditRoute: RouteIdParam & { field: 'name' | 'notes' };
   RouteMenu: RouteIdParam;
   PasteTable: RouteIdParam & { text?: string };
+  ChooseWaypoint: RouteIdParam & { end: 'fromId' | 'toId' };
   DeleteRoute: RouteIdParam;
   /** Without `waypointId` or `walkId`, the sheet adds a new one. */
   WaypointEditor: RouteIdParam & { waypointId?: string };

@@ -14,11 +14,13 @@ import { RouteActions } from '../components/routes/RouteActions';
 import { RouteFigures } from '../components/routes/RouteFigures';
 import { RouteNotes } from '../components/routes/RouteNotes';
 import { StartOffsetNotice } from '../components/routes/StartOffsetNotice';
+import { TimeEstimateCard } from '../components/routes/TimeEstimateCard';
 import { HistoryStrip } from '../components/walks/HistoryStrip';
 import { RecentWalks } from '../components/walks/RecentWalks';
 import { WaypointSection } from '../components/waypoints/WaypointSection';
 import { findOutdatedWalks } from '../domain/walks/snapshots';
 import { useAppDispatch } from '../hooks/storeHooks';
+import { usePace } from '../hooks/usePace';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import { useWaypointActions } from '../hooks/useWaypointActions';
 import type { ScreenProps } from '../navigation/routeParams';
@@ -40,6 +42,7 @@ export function RouteDetailScreen({
   const { route, waypoints, walks } = record;
   const waypointActions = useWaypointActions();
   const stats = getProfileStats(waypoints);
+  const pace = usePace(walks);
   const history = getWalkHistory(walks);
   const addWaypoint = (): void =>
     navigation.navigate('WaypointEditor', { routeId });
@@ -76,6 +79,7 @@ export function RouteDetailScreen({
             <InteractiveProfile
               waypoints={waypoints}
               stats={stats}
+              pace={pace}
               onEdit={waypointActions.onEdit}
             />
           ) : (
@@ -98,6 +102,7 @@ export function RouteDetailScreen({
             waypoints={waypoints}
             onStartAtFirst={() => dispatch(startAtFirstWaypoint(record))}
           />
+          <TimeEstimateCard stats={stats} pace={pace} />
         </View>
 
         <SectionHeader title="History" />

@@ -8,6 +8,7 @@ import {
   NotebookPenIcon,
   PencilIcon,
   RepeatIcon,
+  RulerIcon,
   ShareIcon,
   TrashIcon,
 } from '../components/common/icons';
@@ -111,6 +112,12 @@ export function RouteMenuSheet({
       <ActionTiles
         title="Use it"
         actions={[
+          {
+            icon: RulerIcon,
+            title: 'Measure a section',
+            ...profileRequirement,
+            onPress: () => navigation.replace('Section', { routeId }),
+          },
           // The menu stays open, because iOS cannot present the share sheet from a modal that is closing.
           {
             icon: ShareIcon,

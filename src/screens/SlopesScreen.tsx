@@ -1,21 +1,16 @@
+import { max } from 'd3-array';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProfileChart } from '../components/charts/ProfileChart';
-import { ProfilePlaceholder } from '../components/charts/ProfilePlaceholder';
+import { StaticProfile } from '../components/charts/StaticProfile';
 import { AppText } from '../components/common/AppText';
 import { getGroupPosition } from '../components/common/GroupedRow';
 import { Screen } from '../components/common/Screen';
 import { StackHeader } from '../components/common/StackHeader';
-import { Surface } from '../components/common/Surface';
 import { VirtualList } from '../components/common/VirtualList';
 import { HeightChangeTiles } from '../components/figures/HeightChangeTiles';
 import { SlopeRow } from '../components/routes/SlopeRow';
-import {
-  describeProfile,
-  describeRoundingGaps,
-} from '../domain/routes/profileText';
-import { summarizeSlopes, type Slope } from '../domain/routes/slopes';
-import { useProfileChartLayout } from '../hooks/useChartLayout';
+import { describeRoundingGaps } from '../domain/routes/profileText';
+import type { Slope } from '../domain/routes/slopes';
 import { useFormatter } from '../hooks/useFormatter';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import type { ScreenProps } from '../navigation/routeParams';
@@ -23,7 +18,7 @@ import { getProfileStats, getSlopes } from '../store/memoizedFunctions';
 import { LAYOUT } from '../styles/layout';
 import { SCREEN_MARGIN, SPACING } from '../styles/metrics';
 
-const CHART_HEIGHT = 184;
+const CHART_HEIGHT = 200;
 
 /** "Ascent and descent". The chart stays pinned, so that any row's highlight is in view. */
 export function SlopesScreen({
@@ -33,12 +28,7 @@ export function SlopesScreen({
   const { waypoints } = useRouteRecord(params.routeId);
   const stats = getProfileStats(waypoints);
   const slopes = getSlopes(waypoints);
-  const layout = useProfileChartLayout(stats, CHART_HEIGHT);
-  const { ascent, descent } = summarizeSlopes(slopes);
-  const maxHeightChangeM = Math.max(
-    ascent.maxHeightChangeM,
-    descent.maxHeightChangeM,
-  );
+  const maxHeightChangeM = max(slopes, slope => slope.heightChangeM) ?? 0;
 
   const [tappedSlope, setTappedSlope] = useState<Slope | undefined>();
   // An Undo can change the waypoints while this screen is open.
@@ -49,33 +39,17 @@ export function SlopesScreen({
     [],
   );
 
-  const header = <StackHeader title="Ascent and descent" />;
-  if (!stats.hasProfile) {
-    return (
-      <Screen header={header}>
-        <Surface style={styles.chart}>
-          <ProfilePlaceholder />
-        </Surface>
-      </Screen>
-    );
-  }
-
   const roundingNote = describeRoundingGaps(slopes, formatter);
   return (
-    <Screen header={header}>
-      <Surface
-        accessible
-        role="img"
-        aria-label={`Profile: ${describeProfile(waypoints, stats, formatter)}`}
-        style={styles.chart}
-      >
-        <ProfileChart
+    <Screen header={<StackHeader title="Ascent and descent" />}>
+      <View style={styles.chart}>
+        <StaticProfile
           points={waypoints}
           stats={stats}
-          layout={layout}
+          height={CHART_HEIGHT}
           highlightedSlope={selectedSlope}
         />
-      </Surface>
+      </View>
       <VirtualList
         data={slopes}
         keyExtractor={slope => String(slope.startIndex)}

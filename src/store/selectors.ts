@@ -1,9 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import type { Walk } from '../domain/entities';
 import { findRecord, type RouteRecord } from '../domain/routeRecord';
 import { sortRoutes } from '../domain/routes/routeOrder';
+import { computeOverallPace, type Pace } from '../domain/walks/timeEstimate';
 import { computeTotals } from '../domain/walks/totals';
-import { getNameCollator } from './memoizedFunctions';
+import { getNameCollator, getRoutePace } from './memoizedFunctions';
 import type { RootState } from './store';
 
 function selectRecords(state: RootState): readonly RouteRecord[] {
@@ -45,6 +47,16 @@ const selectWalkLists = createSelector(
   records => records.map(record => record.walks),
   SAME_ITEMS,
 );
+
+const selectOverallPace = createSelector([selectWalkLists], computeOverallPace);
+
+/** From the route's `walks` if any has a distance, and otherwise from all routes. */
+export function selectPace(
+  state: RootState,
+  walks: readonly Walk[],
+): Pace | null {
+  return getRoutePace(walks) ?? selectOverallPace(state);
+}
 
 const selectWalkedRoutes = createSelector(
   [selectRoutes, selectWalkLists],

@@ -18,6 +18,8 @@ export const LIGHT_COLORS = {
   descentTint: '#FDF0E4',
   chartBar: '#1FA69B',
   descentBar: '#D9803F',
+  /** Beneath falling legs, as `brand` is beneath rising ones. */
+  descentFill: '#FF9F43',
   danger: '#C8102E',
   onDanger: '#FFFFFF',
   hoursCard: '#06302E',

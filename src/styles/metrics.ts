@@ -21,3 +21,6 @@ export const BORDER_WIDTH = 1;
 
 /** The horizontal margin of every screen and sheet. */
 export const SCREEN_MARGIN = SPACING.lg;
+
+/** Between the margins of a 390 pt phone. */
+export const REGULAR_CONTENT_WIDTH = 358;

@@ -10,7 +10,7 @@ interface ChartLabelProps extends ChartPoint {
   fontSize: number;
   anchor?: TextAnchor;
   color?: ColorToken;
-  isBold?: boolean;
+  weight?: '400' | '500' | '700';
   testID?: string;
 }
 
@@ -22,7 +22,7 @@ export function ChartLabel({
   fontSize,
   anchor = 'middle',
   color = 'onSurfaceMuted',
-  isBold = false,
+  weight = '400',
   testID,
 }: ChartLabelProps): ReactElement {
   const { colors } = useTheme();
@@ -34,7 +34,7 @@ export function ChartLabel({
       fill={colors[color]}
       fontFamily={CHART_FONT}
       fontSize={fontSize}
-      fontWeight={isBold ? '700' : '400'}
+      fontWeight={weight}
       textAnchor={anchor}
     >
       {text}

@@ -7,6 +7,7 @@ import {
   describeWaypoint,
   type WaypointDescription,
 } from '../../domain/routes/profileText';
+import type { Pace } from '../../domain/walks/timeEstimate';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { createFlexibleStyle, LAYOUT } from '../../styles/layout';
@@ -17,6 +18,7 @@ import { IconButton } from '../common/IconButton';
 import { PencilIcon } from '../common/icons';
 import { HeightChange } from '../figures/HeightChange';
 import { NO_SELECTION } from './ChartMarker';
+import { SteepnessKey } from './SteepnessKey';
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const MIN_NAME_WIDTH = 56;
@@ -53,6 +55,9 @@ function DescriptionLines({
           isPill
         />
       </View>
+      {description.estimate !== undefined && (
+        <AppText variant="caption">{description.estimate}</AppText>
+      )}
     </>
   );
 }
@@ -60,6 +65,8 @@ function DescriptionLines({
 interface ChartReadoutProps {
   waypoints: readonly Waypoint[];
   summary: string;
+  pace: Pace | null;
+  hasKey: boolean;
   chartHeight: number;
   onEdit(waypoint: Waypoint): void;
   selectedIndex: SharedValue<number>;
@@ -71,6 +78,8 @@ interface ChartReadoutProps {
 export function ChartReadout({
   waypoints,
   summary,
+  pace,
+  hasKey,
   chartHeight,
   onEdit,
   selectedIndex,
@@ -82,7 +91,7 @@ export function ChartReadout({
   const [index, setIndex] = useState(NO_SELECTION);
   const description =
     index in waypoints
-      ? describeWaypoint(waypoints, index, formatter)
+      ? describeWaypoint(waypoints, index, formatter, pace)
       : undefined;
 
   useAnimatedReaction(
@@ -120,14 +129,17 @@ export function ChartReadout({
             styles.readout,
             {
               borderColor: colors.divider,
-              minHeight: 48 * fontScale + 2 * SPACING.sm,
+              minHeight: (pace ? 64 : 48) * fontScale + 2 * SPACING.sm,
             },
           ]}
         >
           {description ? (
             <DescriptionLines description={description} />
           ) : (
-            <AppText variant="secondary">{HINT}</AppText>
+            <>
+              <AppText variant="secondary">{HINT}</AppText>
+              {hasKey && <SteepnessKey />}
+            </>
           )}
         </View>
       </View>

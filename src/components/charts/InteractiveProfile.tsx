@@ -2,10 +2,12 @@ import { memo, useEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import { hasWideLegs } from '../../domain/charts/legPaths';
+import { projectPoint } from '../../domain/charts/profilePaths';
 import type { Waypoint } from '../../domain/entities';
 import type { ProfileStats } from '../../domain/routes/profile';
-import { projectPoint } from '../../domain/charts/profilePaths';
 import { describeProfile } from '../../domain/routes/profileText';
+import type { Pace } from '../../domain/walks/timeEstimate';
 import { useProfileChartLayout } from '../../hooks/useChartLayout';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Surface } from '../common/Surface';
@@ -19,6 +21,7 @@ const CHART_HEIGHT = 236;
 interface InteractiveProfileProps {
   waypoints: readonly Waypoint[];
   stats: ProfileStats;
+  pace: Pace | null;
   onEdit(waypoint: Waypoint): void;
 }
 
@@ -26,10 +29,11 @@ interface InteractiveProfileProps {
 export const InteractiveProfile = memo(function InteractiveProfileView({
   waypoints,
   stats,
+  pace,
   onEdit,
 }: InteractiveProfileProps): ReactElement {
   const formatter = useFormatter();
-  const layout = useProfileChartLayout(stats, CHART_HEIGHT);
+  const layout = useProfileChartLayout(waypoints, stats, CHART_HEIGHT);
   const selectedIndex = useSharedValue(NO_SELECTION);
 
   const positions = useMemo<PointPositions>(() => {
@@ -71,6 +75,8 @@ export const InteractiveProfile = memo(function InteractiveProfileView({
       <ChartReadout
         chartHeight={CHART_HEIGHT}
         onEdit={onEdit}
+        pace={pace}
+        hasKey={hasWideLegs(waypoints, layout.scale)}
         waypoints={waypoints}
         summary={describeProfile(waypoints, stats, formatter)}
         selectedIndex={selectedIndex}

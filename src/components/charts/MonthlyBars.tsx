@@ -92,7 +92,7 @@ export function MonthlyBars({
               text={formatMonth(month)[0]}
               fontSize={fontSize}
               color={month === selectedMonth ? 'onSurface' : undefined}
-              isBold={month === selectedMonth}
+              weight={month === selectedMonth ? '700' : undefined}
             />
           ))}
         </Svg>

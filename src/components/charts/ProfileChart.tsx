@@ -1,8 +1,7 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Rect } from 'react-native-svg';
-import type { ProfilePoint } from '../../domain/entities';
-import type { ProfileStats } from '../../domain/routes/profile';
+import Svg, { G, Rect } from 'react-native-svg';
+import { buildLegPaths, hasWideLegs } from '../../domain/charts/legPaths';
 import {
   TICK_LABEL_GAP,
   type ProfileChartLayout,
@@ -11,23 +10,26 @@ import {
   buildProfilePaths,
   projectPoint,
 } from '../../domain/charts/profilePaths';
+import type { WaypointFields } from '../../domain/entities';
+import type { ProfileStats } from '../../domain/routes/profile';
 import type { Slope } from '../../domain/routes/slopes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../styles/theme';
 import { ChartLabel } from './ChartLabel';
+import { ColoredLegs } from './ColoredLegs';
 import { GrowIn } from './GrowIn';
-import { HighPointLabel } from './HighPointLabel';
-import { ProfileArea, ProfileLine } from './ProfileShapes';
+import { ProfileLabels } from './ProfileLabels';
+import { ProfileArea, ProfileLine, WaypointDot } from './ProfileShapes';
 import { ValueAxis } from './ValueAxis';
 
-/** With less width for each point, the dots are left out and the line is thinner. */
+/** With less width for each point, only named points have a dot. */
 const MIN_WIDTH_PER_DOT = 10;
 /** A narrower slope gets a band behind it, so that it can be found on a long route. */
 const MIN_HIGHLIGHT_WIDTH = 12;
 
 interface ProfileChartProps {
   /** At least two. */
-  points: readonly ProfilePoint[];
+  points: readonly WaypointFields[];
   stats: ProfileStats;
   layout: ProfileChartLayout;
   highlightedSlope?: Slope;
@@ -73,22 +75,38 @@ function SlopeHighlight({
   );
 }
 
+/** Legs that are too narrow for their own colours get the plain fill and one line. */
+const ProfileLegs = memo(function ProfileLegsView({
+  points,
+  layout: { scale, plot },
+}: Pick<ProfileChartProps, 'points' | 'layout'>): ReactElement {
+  if (hasWideLegs(points, scale)) {
+    return (
+      <ColoredLegs
+        paths={buildLegPaths(points, scale, plot.bottom)}
+        plot={plot}
+      />
+    );
+  }
+  const { area, line } = buildProfilePaths(points, scale, plot.bottom);
+  return (
+    <>
+      <ProfileArea path={area} />
+      <ProfileLine testID="plain-line" path={line} color="ascent" width={1.5} />
+    </>
+  );
+});
+
 export function ProfileChart({
   points,
   stats,
   layout,
   highlightedSlope,
 }: ProfileChartProps): ReactElement {
-  const { colors } = useTheme();
   const { heightUnit } = useFormatter();
   const { width, height, fontSize, plot, scale } = layout;
-  const paths = useMemo(
-    () => buildProfilePaths(points, scale, plot.bottom),
-    [points, scale, plot],
-  );
   const hasDots = points.length * MIN_WIDTH_PER_DOT <= plot.right - plot.left;
   const dots = hasDots ? points.map(point => projectPoint(point, scale)) : [];
-  const lineWidth = hasDots ? 2.5 : 1.5;
 
   return (
     <View aria-hidden>
@@ -112,35 +130,9 @@ export function ProfileChart({
       <GrowIn baselineY={plot.bottom}>
         <Svg testID="profile-chart" width={width} height={height}>
           <G opacity={highlightedSlope ? 0.35 : 1}>
-            <ProfileArea path={paths.area} />
-            <ProfileLine
-              testID="level-legs"
-              path={paths.levelLegs}
-              color="onSurfaceMuted"
-              width={lineWidth}
-            />
-            <ProfileLine
-              testID="falling-legs"
-              path={paths.fallingLegs}
-              color="descent"
-              width={lineWidth}
-            />
-            <ProfileLine
-              testID="rising-legs"
-              path={paths.risingLegs}
-              color="ascent"
-              width={lineWidth}
-            />
-            {dots.map(({ x, y }) => (
-              <Circle
-                key={x}
-                cx={x}
-                cy={y}
-                r={2.75}
-                fill={colors.surface}
-                stroke={colors.onSurfaceMuted}
-                strokeWidth={1.25}
-              />
+            <ProfileLegs points={points} layout={layout} />
+            {dots.map(dot => (
+              <WaypointDot key={dot.x} {...dot} />
             ))}
           </G>
           {highlightedSlope && (
@@ -150,7 +142,12 @@ export function ProfileChart({
               slope={highlightedSlope}
             />
           )}
-          <HighPointLabel point={points[stats.highIndex]} layout={layout} />
+          <ProfileLabels
+            points={points}
+            highIndex={stats.highIndex}
+            layout={layout}
+            hasDots={hasDots}
+          />
         </Svg>
       </GrowIn>
     </View>

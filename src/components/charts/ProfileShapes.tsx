@@ -8,7 +8,7 @@ import type { ColorToken } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
 import { AreaGradient } from './AreaGradient';
 
-const PATH_TRANSFORM = `scale(${1 / PATH_UNITS_PER_POINT})`;
+export const PATH_TRANSFORM = `scale(${1 / PATH_UNITS_PER_POINT})`;
 
 interface ProfileLineProps {
   path: string;
@@ -83,6 +83,20 @@ export function SummitDot({
       fill={colors.ascent}
       stroke={colors.surface}
       strokeWidth={1.5}
+    />
+  );
+}
+
+export function WaypointDot({ x, y }: ChartPoint): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Circle
+      cx={x}
+      cy={y}
+      r={2.75}
+      fill={colors.surface}
+      stroke={colors.onSurfaceMuted}
+      strokeWidth={1.25}
     />
   );
 }

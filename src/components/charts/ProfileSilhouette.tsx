@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
-import type { ProfilePoint } from '../../domain/entities';
-import type { ProfileStats } from '../../domain/routes/profile';
 import {
   buildProfilePaths,
   createProfileScale,
-  getHeightRangeM,
+  getSilhouetteRangeM,
   projectPoint,
 } from '../../domain/charts/profilePaths';
+import type { ProfilePoint } from '../../domain/entities';
+import type { ProfileStats } from '../../domain/routes/profile';
 import { ProfileArea, ProfileLine, SummitDot } from './ProfileShapes';
 
 const DOT_RADIUS = 4.5;
@@ -43,7 +43,7 @@ export const ProfileSilhouette = memo(function ProfileSilhouetteView({
     top: DOT_MARGIN,
     bottom: height * 0.82,
   };
-  const scale = createProfileScale(lengthM, getHeightRangeM(stats), plot);
+  const scale = createProfileScale(lengthM, getSilhouetteRangeM(stats), plot);
   const paths = buildProfilePaths(points, scale, height);
 
   function buildLine(start: number, end?: number): string {

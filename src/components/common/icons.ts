@@ -42,3 +42,4 @@ export { default as WindIcon } from 'lucide-react-native/icons/wind';
 export { default as CloseIcon } from 'lucide-react-native/icons/x';
 export { default as ClipboardPasteIcon } from 'lucide-react-native/icons/clipboard-paste';
 export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle-alert';
+export { default as RulerIcon } from 'lucide-react-native/icons/ruler';

@@ -1,5 +1,5 @@
 import { useId, useState, type ReactElement } from 'react';
-import { StyleSheet, type KeyboardTypeOptions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { Icon } from '../common/Icon';
@@ -14,7 +14,6 @@ interface SearchFieldProps {
   /** Defaults to `label`. */
   placeholder?: string;
   query: string;
-  keyboardType?: KeyboardTypeOptions;
   onChange(query: string): void;
 }
 
@@ -22,7 +21,6 @@ export function SearchField({
   label,
   placeholder = label,
   query,
-  keyboardType,
   onChange,
 }: SearchFieldProps): ReactElement {
   const { colors } = useTheme();
@@ -36,11 +34,10 @@ export function SearchField({
         labelId={labelId}
         label={label}
         placeholder={placeholder}
-        keyboardType={keyboardType}
         value={query}
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint={keyboardType === undefined ? 'search' : undefined}
+        enterKeyHint="search"
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -2,12 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
-import { SPACING } from '../../styles/metrics';
+import { REGULAR_CONTENT_WIDTH, SPACING } from '../../styles/metrics';
 import { Button } from '../common/Button';
 import { FootprintsIcon, PlusIcon } from '../common/icons';
-
-/** Half of this holds "Add waypoint" with its icon. */
-const MIN_WIDTH_FOR_HALVES = 358;
 
 interface RouteActionsProps {
   /** Until the route has a profile, adding a waypoint is the main action. */
@@ -23,7 +20,7 @@ export function RouteActions({
   onLogWalk,
 }: RouteActionsProps): ReactElement {
   const { contentWidth, fontScale } = useScreenLayout();
-  const isNarrow = contentWidth / fontScale < MIN_WIDTH_FOR_HALVES;
+  const isNarrow = contentWidth / fontScale < REGULAR_CONTENT_WIDTH;
   return (
     <View style={styles.buttons}>
       <Button

@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react';
 import type { Figure } from '../../domain/format/formatter';
+import { formatLegGradient } from '../../domain/routes/legs';
 import type { ProfileStats } from '../../domain/routes/profile';
 import {
+  SLOPE_NOUNS,
   summarizeSlopes,
   type Slope,
-  type SlopeSummary,
 } from '../../domain/routes/slopes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { REGULAR_CONTENT_WIDTH } from '../../styles/metrics';
 import { FigureStrip } from '../figures/FigureStrip';
 import { HeightChangeTiles } from '../figures/HeightChangeTiles';
 
 interface RouteFiguresProps {
   stats: ProfileStats;
   slopes: readonly Slope[];
-  onOpenSlopes(): void;
+  onOpenSlopes?(): void;
 }
+
+/** A caption of this length would wrap in its tile, on a phone of regular width. */
+const MAX_INLINE_CAPTION_LENGTH = 26;
 
 export function RouteFigures({
   stats,
@@ -23,27 +28,34 @@ export function RouteFigures({
   onOpenSlopes,
 }: RouteFiguresProps): ReactElement {
   const { formatLength, formatHeight, formatCount } = useFormatter();
-  const { isNarrow } = useScreenLayout();
-  const summaries = summarizeSlopes(slopes);
+  const { contentWidth, fontScale } = useScreenLayout();
+  const [ascentParts, descentParts] = (['ascent', 'descent'] as const).map(
+    direction => {
+      const { count, steepestLeg } = summarizeSlopes(slopes, direction);
+      const noun = SLOPE_NOUNS[direction];
+      return steepestLeg
+        ? [
+            formatCount(count, noun),
+            `steepest\u00a0${formatLegGradient(steepestLeg)}`,
+          ]
+        : [`No ${noun}s`];
+    },
+  );
   // Where one caption would wrap, both break at the same point.
-  const separator = isNarrow || summaries.descent.count >= 10 ? '\n' : ' · ';
-
-  function describeSlopes(
-    { count, maxHeightChangeM }: SlopeSummary,
-    noun: string,
-  ): Pick<Figure, 'text' | 'spoken'> | undefined {
-    if (!stats.hasProfile) {
-      return undefined;
-    }
-    if (count === 0) {
-      return { text: `No ${noun}s`, spoken: `no ${noun}s` };
-    }
-    const max = formatHeight(maxHeightChangeM);
-    return {
-      text: `${formatCount(count, noun)}${separator}max\u00a0${max.text}`,
-      spoken: `${formatCount(count, noun)}, max ${max.spoken}`,
-    };
-  }
+  const maxLength =
+    (MAX_INLINE_CAPTION_LENGTH * contentWidth) /
+    (REGULAR_CONTENT_WIDTH * fontScale);
+  const separator = [ascentParts, descentParts].some(
+    parts => parts.join(' · ').length >= maxLength,
+  )
+    ? '\n'
+    : ' · ';
+  const toCaption = (
+    parts: string[],
+  ): Pick<Figure, 'text' | 'spoken'> | undefined =>
+    stats.hasProfile
+      ? { text: parts.join(separator), spoken: parts.join(', ') }
+      : undefined;
 
   return (
     <>
@@ -51,12 +63,12 @@ export function RouteFigures({
         ascent={{
           label: 'Ascent',
           heightChangeM: stats.ascentM,
-          caption: describeSlopes(summaries.ascent, 'climb'),
+          caption: toCaption(ascentParts),
         }}
         descent={{
           label: 'Descent',
           heightChangeM: stats.descentM,
-          caption: describeSlopes(summaries.descent, 'descent'),
+          caption: toCaption(descentParts),
         }}
         onPress={slopes.length > 0 ? onOpenSlopes : undefined}
       />

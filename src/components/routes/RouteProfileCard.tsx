@@ -1,12 +1,13 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../domain/format/dates';
+import type { RouteRecord } from '../../domain/routeRecord';
 import type { ProfileStats } from '../../domain/routes/profile';
 import { describeProfile } from '../../domain/routes/profileText';
-import type { RouteRecord } from '../../domain/routeRecord';
 import type { SlopeDirection } from '../../domain/routes/slopes';
 import { useChartMetrics } from '../../hooks/useChartLayout';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useUnwalkedEstimate } from '../../hooks/usePace';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useToday } from '../../hooks/useToday';
 import { LAYOUT } from '../../styles/layout';
@@ -14,9 +15,9 @@ import { SPACING } from '../../styles/metrics';
 import { ProfilePlaceholder } from '../charts/ProfilePlaceholder';
 import { ProfileSilhouette } from '../charts/ProfileSilhouette';
 import { AppText } from '../common/AppText';
-import { HeightChange } from '../figures/HeightChange';
 import { PressTarget } from '../common/PressTarget';
 import { Surface } from '../common/Surface';
+import { HeightChange } from '../figures/HeightChange';
 
 const SILHOUETTE_HEIGHT = 72;
 
@@ -57,6 +58,7 @@ export const RouteProfileCard = memo(function RouteProfileCardView({
   const today = useToday();
   const { width } = useChartMetrics();
   const { formatLength, formatHeight, formatCount } = formatter;
+  const estimate = useUnwalkedEstimate(walks, stats);
   const history =
     walks.length === 0
       ? 'Not walked yet'
@@ -75,7 +77,14 @@ export const RouteProfileCard = memo(function RouteProfileCardView({
 
   return (
     <PressTarget
-      label={`${route.name}, ${history}, ${describeProfile(waypoints, stats, formatter)}`}
+      label={[
+        route.name,
+        history,
+        estimate?.spoken,
+        describeProfile(waypoints, stats, formatter),
+      ]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onPress(route.id)}
       style={styles.card}
     >
@@ -85,6 +94,7 @@ export const RouteProfileCard = memo(function RouteProfileCardView({
             {route.name}
           </AppText>
           <AppText variant="secondary">{history}</AppText>
+          {estimate && <AppText variant="secondary">{estimate.text}</AppText>}
         </View>
         {stats.hasProfile ? (
           <ProfileSilhouette

@@ -1,25 +1,27 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ProfilePoint } from '../../domain/entities';
+import type { WaypointFields } from '../../domain/entities';
 import { subtractMetres } from '../../domain/format/exactNumbers';
 import { formatGradient } from '../../domain/format/formatter';
+import { formatLegGradient } from '../../domain/routes/legs';
 import { formatPointDistance } from '../../domain/routes/profileText';
-import type { Slope } from '../../domain/routes/slopes';
+import { SLOPE_NOUNS, type Slope } from '../../domain/routes/slopes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { LAYOUT } from '../../styles/layout';
+import { createFlexibleStyle, LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { ShareBar } from '../charts/ShareBar';
 import { AppText } from '../common/AppText';
-
 import { GroupedRow, type GroupPosition } from '../common/GroupedRow';
-import { HeightChange } from '../figures/HeightChange';
 import { PressTarget } from '../common/PressTarget';
+import { HeightChange } from '../figures/HeightChange';
+
+const MIN_TITLE_WIDTH = 120;
 
 interface SlopeRowProps extends GroupPosition {
   slope: Slope;
-  points: readonly ProfilePoint[];
+  points: readonly WaypointFields[];
   /** The height change that fills the bar. */
   maxHeightChangeM: number;
   isSelected: boolean;
@@ -36,20 +38,38 @@ export const SlopeRow = memo(function SlopeRowView({
 }: SlopeRowProps): ReactElement {
   const { colors } = useTheme();
   const formatter = useFormatter();
-  const { isNarrow } = useScreenLayout();
+  const { fontScale } = useScreenLayout();
   const { direction, heightChangeM } = slope;
   const start = formatPointDistance(points, slope.startIndex, formatter);
   const end = formatPointDistance(points, slope.endIndex, formatter);
-  const gradient = `${formatGradient(heightChangeM, subtractMetres(slope.endDistanceM, slope.startDistanceM))} gradient`;
-  const gradientText = <AppText variant="caption">{gradient}</AppText>;
-  const kind = direction === 'ascent' ? 'climb' : 'descent';
+  const names = [slope.startIndex, slope.endIndex].map(
+    index => points[index].label,
+  );
+  const ends = names.some(Boolean)
+    ? [names[0] ?? start.text, names[1] ?? end.text]
+    : undefined;
+  const distances = `${start.value} – ${end.text}`;
+  const average = formatGradient(
+    heightChangeM,
+    subtractMetres(slope.endDistanceM, slope.startDistanceM),
+  );
+  const gradients = [
+    `${average}\u00a0average`,
+    `steepest\u00a0${formatLegGradient(slope.steepestLeg)}`,
+  ];
+  const spokenParts = [
+    ends?.join(' to '),
+    `${start.value} to ${end.spoken}`,
+    ...gradients,
+    `${SLOPE_NOUNS[direction]} of ${formatter.formatHeight(heightChangeM).spoken}`,
+  ];
 
   return (
     <GroupedRow {...position}>
       <PressTarget
         isRow
         role="checkbox"
-        label={`${start.value} to ${end.spoken}, ${gradient}, ${kind} of ${formatter.formatHeight(heightChangeM).spoken}`}
+        label={spokenParts.filter(Boolean).join(', ')}
         accessibilityHint="Highlights it on the chart"
         aria-checked={isSelected}
         onPress={() => onPress(slope)}
@@ -61,15 +81,14 @@ export const SlopeRow = memo(function SlopeRowView({
         ]}
       >
         <View style={LAYOUT.spread}>
-          <AppText
-            style={LAYOUT.shrink}
-          >{`${start.value} – ${end.text}`}</AppText>
-          <View style={LAYOUT.wrap}>
-            {!isNarrow && gradientText}
-            <HeightChange direction={direction} heightChangeM={heightChangeM} />
-          </View>
+          <AppText style={createFlexibleStyle(MIN_TITLE_WIDTH * fontScale)}>
+            {ends?.join(' → ') ?? distances}
+          </AppText>
+          <HeightChange direction={direction} heightChangeM={heightChangeM} />
         </View>
-        {isNarrow && gradientText}
+        <AppText variant="caption">
+          {[...(ends ? [distances] : []), ...gradients].join(' · ')}
+        </AppText>
         <ShareBar
           fraction={heightChangeM / maxHeightChangeM}
           color={direction}

@@ -37,6 +37,8 @@ interface SheetProps {
   submission?: Submission;
   /** Each increase returns the content to its top, for the next entry. */
   entryCount?: number;
+  /** The content scrolls by itself, and the sheet takes its full height. */
+  isList?: boolean;
   /** Stays above the keyboard while the content scrolls. */
   footer?: ReactNode;
   /** Beneath the footer, or at the end of the content where space is short. */
@@ -49,6 +51,7 @@ export function Sheet({
   title,
   submission,
   entryCount = 0,
+  isList = false,
   footer,
   secondaryAction,
   children,
@@ -114,31 +117,36 @@ export function Sheet({
           <Animated.View
             style={[
               styles.sheet,
+              isList && styles.listSheet,
               { backgroundColor: colors.surface, paddingBottom: insets.bottom },
               offsetStyle,
             ]}
           >
             <SheetHeader title={title} offsetY={offsetY} onClose={closeSheet} />
-            <View style={LAYOUT.shrink}>
-              <ScrollView
-                {...scrollViewProps}
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                style={styles.scrollView}
-              >
-                <View
-                  ref={contentRef}
-                  collapsable={false}
-                  style={[styles.section, LAYOUT.stack]}
+            {isList ? (
+              children
+            ) : (
+              <View style={LAYOUT.shrink}>
+                <ScrollView
+                  {...scrollViewProps}
+                  keyboardShouldPersistTaps="handled"
+                  alwaysBounceVertical={false}
+                  style={styles.scrollView}
                 >
-                  <SheetScrollContext value={actions}>
-                    {children}
-                  </SheetScrollContext>
-                  {!isSecondaryPinned && secondaryAction}
-                </View>
-              </ScrollView>
-              {hasMoreBelow && <MoreBelowHint />}
-            </View>
+                  <View
+                    ref={contentRef}
+                    collapsable={false}
+                    style={[styles.section, LAYOUT.stack]}
+                  >
+                    <SheetScrollContext value={actions}>
+                      {children}
+                    </SheetScrollContext>
+                    {!isSecondaryPinned && secondaryAction}
+                  </View>
+                </ScrollView>
+                {hasMoreBelow && <MoreBelowHint />}
+              </View>
+            )}
             {footer && (
               <View style={[styles.section, styles.footer]}>
                 {footer}
@@ -172,6 +180,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
+  listSheet: { flex: 1, marginTop: SPACING.xxl },
   section: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
   footer: {
     paddingTop: SPACING.sm,

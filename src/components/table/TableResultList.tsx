@@ -1,7 +1,6 @@
 import { range } from 'd3-array';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { summarizeWaypoint } from '../../domain/routes/waypointSummary';
+import { View } from 'react-native';
 import type { TableRow } from '../../domain/table/cells';
 import {
   createRemark,
@@ -9,15 +8,12 @@ import {
   type TableWaypoints,
 } from '../../domain/table/tableWaypoints';
 import { useFormatter } from '../../hooks/useFormatter';
-import { SPACING } from '../../styles/metrics';
 import { GroupedList } from '../common/GroupedList';
 import { GroupedRow } from '../common/GroupedRow';
 import { CircleAlertIcon } from '../common/icons';
-import { ReadableGroup } from '../common/ReadableGroup';
 import { RowContent } from '../common/RowContent';
 import { SectionHeader } from '../common/SectionHeader';
-import { ROW_HEIGHT } from '../waypoints/useDragToReorder';
-import { WaypointFigures } from '../waypoints/WaypointFigures';
+import { PlainWaypointRow } from '../waypoints/PlainWaypointRow';
 
 interface TableResultListProps {
   header: ReactElement;
@@ -72,12 +68,7 @@ export function TableResultList({
         </View>
       );
     }
-    const summary = summarizeWaypoint(result!.waypoints, item, formatter);
-    return (
-      <ReadableGroup label={summary.spoken} style={styles.waypoint}>
-        <WaypointFigures {...summary} />
-      </ReadableGroup>
-    );
+    return <PlainWaypointRow waypoints={result!.waypoints} index={item} />;
   }
 
   return (
@@ -91,12 +82,3 @@ export function TableResultList({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  waypoint: {
-    minHeight: ROW_HEIGHT,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 6,
-  },
-});

@@ -10,6 +10,9 @@ import { WaypointRowView } from './WaypointRowView';
 interface WaypointRowProps {
   waypoints: readonly Waypoint[];
   index: number;
+  /** These differ from `index` and the waypoint count in a filtered list. */
+  rowIndex?: number;
+  rowCount?: number;
   stats: ProfileStats;
   actions: WaypointActions;
 }
@@ -18,6 +21,8 @@ interface WaypointRowProps {
 export function WaypointRow({
   waypoints,
   index,
+  rowIndex = index,
+  rowCount = waypoints.length,
   stats,
   actions,
 }: WaypointRowProps): ReactElement {
@@ -30,9 +35,9 @@ export function WaypointRow({
         stats.hasProfile && index === stats.highIndex,
       )}
       waypoint={waypoints[index]}
-      index={index}
+      index={rowIndex}
       actions={actions}
-      {...getGroupPosition(index, waypoints.length)}
+      {...getGroupPosition(rowIndex, rowCount)}
     />
   );
 }

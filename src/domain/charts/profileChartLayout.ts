@@ -1,7 +1,8 @@
-import { createRoundAxis, estimateTextWidth, findTickValues } from './axes';
 import { toMetres } from '../format/exactNumbers';
 import type { Formatter } from '../format/formatter';
+import { convertToUnit } from '../format/units';
 import type { ProfileStats } from '../routes/profile';
+import { createFittedAxis, estimateTextWidth, findTickValues } from './axes';
 import {
   createProfileScale,
   getHeightRangeM,
@@ -9,10 +10,16 @@ import {
   type PlotArea,
   type ProfileScale,
 } from './profilePaths';
-import { convertToUnit } from '../format/units';
 
 const EDGE_PADDING = 14;
 export const TICK_LABEL_GAP = 8;
+
+/** Between the high point and its label. */
+export const HIGH_LABEL_GAP = 10;
+
+export function getHighLabelHeight(fontSize: number, hasName: boolean): number {
+  return fontSize * (hasName ? 3.25 : 2);
+}
 
 export interface Tick {
   /** The x of the label's centre on the distance axis; the y on the height axis. */
@@ -93,20 +100,24 @@ export function computeProfileChartLayout(
   stats: ProfileStats,
   size: ChartSize,
   formatter: Formatter,
+  hasNamedHighPoint = false,
 ): ProfileChartLayout {
   const { heightUnit } = formatter;
   const { width, height, fontSize } = size;
   const lengthM = stats.lengthM ?? 0;
-  const top = fontSize * 2 + 20;
+  const top =
+    getHighLabelHeight(fontSize, hasNamedHighPoint) +
+    HIGH_LABEL_GAP +
+    EDGE_PADDING / 2;
   const bottom = height - fontSize - 2 * TICK_LABEL_GAP;
 
   const rangeM = getHeightRangeM(stats);
-  const axis = createRoundAxis(
+  const axis = createFittedAxis(
     {
       min: convertToUnit(rangeM.min, heightUnit),
       max: convertToUnit(rangeM.max, heightUnit),
     },
-    Math.max(3, Math.floor((bottom - top) / (fontSize * 2)) + 1),
+    Math.max(4, Math.floor((bottom - top) / (fontSize * 2)) + 1),
   );
   const labels = axis.tickValues.map(formatter.formatTick);
   const labelWidth = Math.max(

@@ -3,7 +3,7 @@ import type { Range } from '../limits';
 import type { ProfileStats } from '../routes/profile';
 
 /** Keeps a small height range from being scaled to the full plot height. */
-const MIN_HEIGHT_SPAN_M = 50;
+const MIN_HEIGHT_SPAN_M = 100;
 
 /** Points in one column are reduced to its highest and lowest. */
 const COLUMN_WIDTH = 3;
@@ -38,6 +38,21 @@ export function getHeightRangeM({ lowM, highM }: ProfileStats): Range {
   const centredMin = (min + max - MIN_HEIGHT_SPAN_M) / 2;
   const widenedMin = min >= 0 ? Math.max(0, centredMin) : centredMin;
   return { min: widenedMin, max: widenedMin + MIN_HEIGHT_SPAN_M };
+}
+
+/** The height range of a silhouette that uses its full height. */
+const FULL_SILHOUETTE_RANGE_M = 1000;
+const MIN_SILHOUETTE_SHARE = 0.15;
+
+/** The height range to plot without axes, so that the profile takes √(range ÷ 1,000 m) of the height. */
+export function getSilhouetteRangeM({ lowM, highM }: ProfileStats): Range {
+  const min = lowM ?? 0;
+  const spanM = (highM ?? 0) - min;
+  const share = Math.min(
+    1,
+    Math.max(MIN_SILHOUETTE_SHARE, Math.sqrt(spanM / FULL_SILHOUETTE_RANGE_M)),
+  );
+  return { min, max: min + (spanM || 1) / share };
 }
 
 /** The x axis starts at 0, wherever the first point is. */
@@ -113,14 +128,11 @@ export function reducePoints(
 /** Path coordinates are integers in this fraction of a point: integers convert to text fastest. */
 export const PATH_UNITS_PER_POINT = 10;
 
-/** SVG path data, in path units. A path without legs is the empty string. */
+/** SVG path data, in path units. */
 export interface ProfilePaths {
   line: string;
   /** `line`, closed along `baselineY`. */
   area: string;
-  risingLegs: string;
-  fallingLegs: string;
-  levelLegs: string;
 }
 
 /** `points` must not be empty. */
@@ -132,40 +144,19 @@ export function buildProfilePaths(
   const { xOffset, xFactor, yOffset, yFactor } = scale;
   const drawnPoints = reducePoints(points, scale);
   let line = '';
-  let risingLegs = '';
-  let fallingLegs = '';
-  let levelLegs = '';
-  let previousVertex = '';
-  let previousHeightM = 0;
-
   for (let index = 0; index < drawnPoints.length; index++) {
     const { distanceM, heightM } = drawnPoints[index];
     const x = Math.round(
       (xOffset + distanceM * xFactor) * PATH_UNITS_PER_POINT,
     );
     const y = Math.round((yOffset + heightM * yFactor) * PATH_UNITS_PER_POINT);
-    const vertex = x + ',' + y;
-    if (index === 0) {
-      line = 'M' + vertex;
-    } else {
-      const lineTo = 'L' + vertex;
-      const leg = 'M' + previousVertex + lineTo;
-      line += lineTo;
-      if (heightM > previousHeightM) {
-        risingLegs += leg;
-      } else if (heightM < previousHeightM) {
-        fallingLegs += leg;
-      } else {
-        levelLegs += leg;
-      }
-    }
-    previousVertex = vertex;
-    previousHeightM = heightM;
+    line += (index === 0 ? 'M' : 'L') + x + ',' + y;
   }
-
   const startX = Math.round(
     projectPoint(points[0], scale).x * PATH_UNITS_PER_POINT,
   );
-  const area = `${line}V${Math.round(baselineY * PATH_UNITS_PER_POINT)}H${startX}Z`;
-  return { line, area, risingLegs, fallingLegs, levelLegs };
+  return {
+    line,
+    area: `${line}V${Math.round(baselineY * PATH_UNITS_PER_POINT)}H${startX}Z`,
+  };
 }

@@ -48,6 +48,8 @@ export interface Formatter extends DisplayUnits {
   formatHours(durationS: number): Figure;
   /** "4 h 05 min". */
   formatExactTime(durationS: number): Figure;
+  /** As `formatExactTime`, but "40 min" under an hour. */
+  formatShortTime(durationS: number): Figure;
   /** "4:05". */
   formatWalkTime(durationS: number): Figure;
   formatCount(count: number, noun: string): string;
@@ -112,6 +114,16 @@ export function createFormatter(
       formatInUnit(heightM, heightUnit, decimalCount),
     formatHours,
     formatExactTime,
+    formatShortTime: durationS => {
+      const { hours, minutes } = splitDuration(durationS);
+      return hours > 0
+        ? formatExactTime(durationS)
+        : createFigure(
+            String(minutes),
+            'min',
+            formatCount(minutes, 'minute', separators),
+          );
+    },
     formatWalkTime: durationS =>
       createFigure(
         formatDuration(durationS),

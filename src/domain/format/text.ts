@@ -78,3 +78,12 @@ export function shortenInMiddle(text: string, maxLength: number): string {
   const endLength = maxLength - 1 - startLength;
   return `${codePoints.slice(0, startLength).join('')}…${codePoints.slice(-endLength).join('')}`;
 }
+
+/** Returns a test of whether a text contains every word of `query`, ignoring what `foldText` removes. */
+export function createTextMatcher(query: string): (text: string) => boolean {
+  const words = foldText(query).split(/\s+/).filter(Boolean);
+  return text => {
+    const foldedText = foldText(text);
+    return words.every(word => foldedText.includes(word));
+  };
+}

@@ -1,3 +1,4 @@
+import { greatest } from 'd3-array';
 import type { ProfilePoint } from '../entities';
 import { addMetres, subtractMetres } from '../format/exactNumbers';
 import {
@@ -33,6 +34,10 @@ export function getLeg(
 /** Steeper than 100%, which is nearly always a typing error. */
 export function isImplausiblySteep({ lengthM, riseM }: Leg): boolean {
   return Math.abs(riseM) > lengthM;
+}
+
+export function findSteepestLeg(legs: readonly Leg[]): Leg | undefined {
+  return greatest(legs, ({ lengthM, riseM }) => Math.abs(riseM) / lengthM);
 }
 
 export function formatLegGradient({ lengthM, riseM }: Leg): string {

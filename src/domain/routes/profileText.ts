@@ -4,6 +4,7 @@ import { toMetres, toMicrometres } from '../format/exactNumbers';
 import type { Figure, Formatter } from '../format/formatter';
 import { formatScaledInteger } from '../format/numberFormat';
 import { convertToMetres, toScaledInteger } from '../format/units';
+import { describeEstimate, type Pace } from '../walks/timeEstimate';
 import { computeStatsSoFar, type ProfileStats } from './profile';
 import { SLOPE_NOUNS, type Slope } from './slopes';
 
@@ -45,6 +46,17 @@ export function describeProfile(
   ].join(', ');
 }
 
+export function getWaypointName(
+  waypoints: readonly Waypoint[],
+  index: number,
+  { separators }: Formatter,
+): string {
+  return (
+    waypoints[index].label ??
+    `Waypoint ${formatScaledInteger(index + 1, 0, separators)}`
+  );
+}
+
 export interface WaypointDescription {
   /** "790 m · 8.30 km". */
   position: string;
@@ -52,6 +64,8 @@ export interface WaypointDescription {
   /** From the start of the route to this waypoint. */
   ascentM: number;
   descentM: number;
+  /** Absent without a pace, and at the start. */
+  estimate?: string;
   spoken: string;
 }
 
@@ -59,21 +73,33 @@ export function describeWaypoint(
   waypoints: readonly Waypoint[],
   index: number,
   formatter: Formatter,
+  pace: Pace | null = null,
 ): WaypointDescription {
   const { formatHeight } = formatter;
-  const { heightM, label } = waypoints[index];
+  const { distanceM, heightM } = waypoints[index];
   const { ascentM, descentM } = computeStatsSoFar(waypoints, index);
   const height = formatHeight(heightM);
   const distance = formatPointDistance(waypoints, index, formatter);
-  const name =
-    label ??
-    `Waypoint ${formatScaledInteger(index + 1, 0, formatter.separators)}`;
+  const name = getWaypointName(waypoints, index, formatter);
+  const estimate =
+    pace && distanceM > 0
+      ? describeEstimate(
+          {
+            routeLengthM: distanceM,
+            routeAscentM: ascentM,
+            routeDescentM: descentM,
+          },
+          pace,
+          formatter,
+        )
+      : undefined;
   return {
+    estimate: estimate?.text,
     position: `${height.text} · ${distance.text}`,
     name,
     ascentM,
     descentM,
-    spoken: `${name}, ${height.spoken} at ${distance.spoken}, so far ascent ${formatHeight(ascentM).spoken}, descent ${formatHeight(descentM).spoken}`,
+    spoken: `${name}, ${height.spoken} at ${distance.spoken}, so far ascent ${formatHeight(ascentM).spoken}, descent ${formatHeight(descentM).spoken}${estimate ? `, ${estimate.spoken}` : ''}`,
   };
 }
 

@@ -1,6 +1,6 @@
+import { createTextMatcher } from '../format/text';
 import { compareDescending, type RouteRecord } from '../routeRecord';
 import type { RouteSort } from '../settings';
-import { foldText } from '../format/text';
 
 type Comparator = (first: RouteRecord, second: RouteRecord) => number;
 
@@ -36,17 +36,12 @@ export function sortRoutes(
     );
 }
 
-/** Keeps the routes whose name contains every word of `query`, ignoring case and accents. */
 export function searchRoutes(
   records: readonly RouteRecord[],
   query: string,
 ): readonly RouteRecord[] {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) {
-    return records;
-  }
-  return records.filter(({ route }) => {
-    const name = foldText(route.name);
-    return words.every(word => name.includes(word));
-  });
+  const isMatch = createTextMatcher(query);
+  return query.trim() === ''
+    ? records
+    : records.filter(({ route }) => isMatch(route.name));
 }

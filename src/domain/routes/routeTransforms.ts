@@ -65,7 +65,7 @@ export function findTransformError(
 }
 
 /** The waypoints in reverse order, each at `endDistanceM` minus its distance. */
-function mirrorWaypoints(
+export function mirrorWaypoints(
   waypoints: readonly WaypointFields[],
   endDistanceM: number,
 ): WaypointFields[] {

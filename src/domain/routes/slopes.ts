@@ -1,5 +1,7 @@
+import { range } from 'd3-array';
 import type { ProfilePoint } from '../entities';
 import { subtractMetres } from '../format/exactNumbers';
+import { findSteepestLeg, getLeg, type Leg } from './legs';
 
 export type SlopeDirection = 'ascent' | 'descent';
 
@@ -17,6 +19,7 @@ export interface Slope {
   endDistanceM: number;
   /** Positive in both directions. */
   heightChangeM: number;
+  steepestLeg: Leg;
 }
 
 type SlopeBounds = Pick<Slope, 'direction' | 'startIndex' | 'endIndex'>;
@@ -48,28 +51,23 @@ export function findSlopes(points: readonly ProfilePoint[]): Slope[] {
     heightChangeM: Math.abs(
       subtractMetres(points[endIndex].heightM, points[startIndex].heightM),
     ),
+    steepestLeg: findSteepestLeg(
+      range(startIndex + 1, endIndex + 1).map(index => getLeg(points, index)!),
+    )!,
   }));
 }
 
 export interface SlopeSummary {
   count: number;
-  maxHeightChangeM: number;
+  steepestLeg?: Leg;
 }
 
 export function summarizeSlopes(
   slopes: readonly Slope[],
-): Record<SlopeDirection, SlopeSummary> {
-  const summaries = {
-    ascent: { count: 0, maxHeightChangeM: 0 },
-    descent: { count: 0, maxHeightChangeM: 0 },
-  };
-  for (const { direction, heightChangeM } of slopes) {
-    const summary = summaries[direction];
-    summary.count += 1;
-    summary.maxHeightChangeM = Math.max(
-      summary.maxHeightChangeM,
-      heightChangeM,
-    );
-  }
-  return summaries;
+  direction: SlopeDirection,
+): SlopeSummary {
+  const legs = slopes
+    .filter(slope => slope.direction === direction)
+    .map(slope => slope.steepestLeg);
+  return { count: legs.length, steepestLeg: findSteepestLeg(legs) };
 }

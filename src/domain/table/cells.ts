@@ -55,3 +55,5 @@ export function isDataRow(row: TableRow): boolean {
 
 /** Enough rows to tell a table's layout from, however long it is. */
 export const SAMPLE_ROW_COUNT = 200;
+
+export const MAX_COLUMN_COUNT = 50;

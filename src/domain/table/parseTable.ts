@@ -7,6 +7,7 @@ import { describeWaypointLimit } from '../routes/distanceRules';
 import {
   countNumbers,
   isDataRow,
+  MAX_COLUMN_COUNT,
   parseNumberCell,
   SAMPLE_ROW_COUNT,
   type TableRow,
@@ -18,7 +19,6 @@ import { classifyTitle, splitTitles } from './titles';
 const MAX_TEXT_MEGABYTES = 2;
 const MAX_LINE_LENGTH = 2000;
 const MAX_SAMPLE_LENGTH = 20_000;
-const MAX_COLUMN_COUNT = 50;
 const NO_TABLE_MESSAGE =
   "That doesn't look like a table. Each line needs a distance and a height.";
 

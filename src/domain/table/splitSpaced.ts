@@ -1,6 +1,11 @@
 import { mode } from 'd3-array';
 import { findUnit } from '../format/numberText';
-import { parseNumberCell, SAMPLE_ROW_COUNT, type TableRow } from './cells';
+import {
+  MAX_COLUMN_COUNT,
+  parseNumberCell,
+  SAMPLE_ROW_COUNT,
+  type TableRow,
+} from './cells';
 
 /** A no-break space between digits groups them, and separates nothing. */
 const WORD = /(?:\S|[\u00a0\u202f](?=\d{3}\b))+/g;
@@ -123,6 +128,10 @@ export function splitSpaced(text: string): TableRow[] {
     (joined.lineCount === separate.lineCount &&
       countColumns(joined) < countColumns(separate));
   const pattern = joinsGroups ? joined : separate;
+
+  if (countColumns(pattern) > MAX_COLUMN_COUNT) {
+    return [];
+  }
 
   return lines.flatMap((line, index) => {
     if (RULE.test(line)) {
