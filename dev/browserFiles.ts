@@ -49,7 +49,6 @@ export function createBrowserFiles(
       cachedFiles.set(
         fileName,
         new File([text], fileName, {
-          type: 'application/json',
           lastModified: getCurrentTime().getTime(),
         }),
       );

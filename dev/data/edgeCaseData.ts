@@ -36,9 +36,9 @@ const EDGE_CASE_ROUTES: readonly RouteSeed[] = [
       [499_000, 9000],
       [500_000, 8990],
     ],
-    walks: Array.from({ length: 120 }, (_, index) => ({
-      daysAgo: 2 + index * 9,
-      minutes: 4320 - index,
+    walks: Array.from({ length: 500 }, (_, index) => ({
+      daysAgo: 2 + index * 2,
+      minutes: 4320 - index - ((index * 37) % 240),
       weather: 'wind',
     })),
   },

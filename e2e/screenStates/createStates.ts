@@ -1,5 +1,11 @@
 import type { Page } from '@playwright/test';
-import { SAMPLE, searchAndOpenRoute, type ScreenState } from './screenState';
+import { openTab, type TabName } from '../support/navigation';
+import {
+  pressButtons,
+  SAMPLE,
+  searchAndOpenRoute,
+  type ScreenState,
+} from './screenState';
 
 export function createRouteState(
   name: string,
@@ -25,6 +31,22 @@ export function createDetailState(
     prepare: async page => {
       await searchAndOpenRoute(page, 'Raven');
       await prepare(page);
+    },
+  };
+}
+
+export function createTabState(
+  name: string,
+  query: string,
+  tabName: TabName,
+  ...buttonNames: (string | RegExp)[]
+): ScreenState {
+  return {
+    name,
+    query,
+    prepare: async page => {
+      await openTab(page, tabName);
+      await pressButtons(page, ...buttonNames);
     },
   };
 }

@@ -2,10 +2,11 @@ import type { Page } from '@playwright/test';
 import { createSampleData } from '../../dev/data/sampleData';
 import { serializeExport } from '../../src/domain/export/exportFile';
 import { getDefaultSettings } from '../../src/domain/settings';
-import { goBack, openTab, type TabName } from '../support/navigation';
+import { goBack, openTab } from '../support/navigation';
 import { addRoute } from '../support/routes';
 import { pickRestoreFile, typeConfirmation } from '../support/settings';
 import { logWalks } from '../support/walks';
+import { createTabState } from './createStates';
 import {
   EDGE_CASES,
   pressButtons,
@@ -20,22 +21,6 @@ const SAMPLE_EXPORT = serializeExport(
   },
   new Date('2026-10-18T09:30:00Z'),
 );
-
-function createTabState(
-  name: string,
-  query: string,
-  tabName: TabName,
-  ...buttonNames: (string | RegExp)[]
-): ScreenState {
-  return {
-    name,
-    query,
-    prepare: async page => {
-      await openTab(page, tabName);
-      await pressButtons(page, ...buttonNames);
-    },
-  };
-}
 
 function createRestoreState(
   name: string,
@@ -77,7 +62,7 @@ export const TAB_STATES: ScreenState[] = [
     prepare: async page => {
       await openTab(page, 'Totals');
       await page.getByRole('radio', { name: 'Descent' }).click();
-      await pressButtons(page, 'Earlier months');
+      await page.getByRole('radio', { name: '2025', exact: true }).click();
     },
   },
   createTabState('walking-hours', SAMPLE, 'Totals', /^Total hours/),

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { test } from '../support/test';
 import { ENTRY_STATES } from './entryStates';
+import { LOGBOOK_STATES } from './logbookStates';
 import { PLANNING_STATES } from './planningStates';
 import { ROUTE_STATES } from './routeStates';
 import { showState } from './screenState';
@@ -42,6 +43,7 @@ export function testEachState(
     ...ROUTE_STATES,
     ...ENTRY_STATES,
     ...PLANNING_STATES,
+    ...LOGBOOK_STATES,
     ...TAB_STATES,
   ]) {
     test.describe(state.name, () => {

@@ -1,11 +1,12 @@
 import type { RouteRecord } from '../domain/routeRecord';
+import type { RouteSort } from '../domain/settings';
 import { useServices } from '../services/ServicesContext';
 import { selectSortedRecords } from '../store/selectors';
 import { useAppSelector } from './storeHooks';
 
-export function useSortedRecords(): readonly RouteRecord[] {
+export function useSortedRecords(routeSort: RouteSort): readonly RouteRecord[] {
   const { locale } = useServices();
   return useAppSelector(state =>
-    selectSortedRecords(state, locale.languageTag),
+    selectSortedRecords(state, routeSort, locale.languageTag),
   );
 }

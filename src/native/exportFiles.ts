@@ -30,7 +30,7 @@ export async function shareExport(fileName: string): Promise<void> {
   await Share.open({
     // Without the scheme, Android shares the path as text.
     url: `file://${getExportPath(fileName)}`,
-    type: 'application/json',
+    type: fileName.endsWith('.csv') ? 'text/csv' : 'application/json',
     failOnCancel: false,
   });
 }

@@ -6,8 +6,10 @@ import {
 import { useMemo, type ReactElement } from 'react';
 import { DoubleTapOverlay } from '../components/common/DoubleTapGuard';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { AllWalksScreen } from '../screens/AllWalksScreen';
 import { AllWaypointsScreen } from '../screens/AllWaypointsScreen';
 import { CheckTableScreen } from '../screens/CheckTableScreen';
+import { ChooseRouteSheet } from '../screens/ChooseRouteSheet';
 import { ChooseWaypointSheet } from '../screens/ChooseWaypointSheet';
 import { DatabaseErrorScreen } from '../screens/DatabaseErrorScreen';
 import { DeleteAllDataSheet } from '../screens/DeleteAllDataSheet';
@@ -96,6 +98,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Restore" component={RestoreScreen} />
             <Stack.Screen name="CheckTable" component={CheckTableScreen} />
             <Stack.Screen name="Section" component={SectionScreen} />
+            <Stack.Screen name="AllWalks" component={AllWalksScreen} />
             <Stack.Group screenOptions={SHEET_OPTIONS}>
               <Stack.Screen name="NewRoute" component={NewRouteSheet} />
               <Stack.Screen name="EditRoute" component={EditRouteSheet} />
@@ -105,6 +108,7 @@ export function RootNavigator(): ReactElement {
                 name="ChooseWaypoint"
                 component={ChooseWaypointSheet}
               />
+              <Stack.Screen name="ChooseRoute" component={ChooseRouteSheet} />
               <Stack.Screen name="DeleteRoute" component={DeleteRouteSheet} />
               <Stack.Screen
                 name="WaypointEditor"

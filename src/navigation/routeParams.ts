@@ -19,7 +19,9 @@ export type StackParams = {
   CheckTable: RouteIdParam & { text: string };
   /** The ends default to the first and the last waypoint. */
   Section: RouteIdParam & { fromId?: string; toId?: string };
-  WalkingHours: undefined;
+  WalkingHours: { year?: string };
+  /** Opens at `month`, or else at the newest walk. */
+  AllWalks: { month?: string };
   Restore: undefined;
   DatabaseError: undefined;
 
@@ -31,7 +33,10 @@ export type StackParams = {
   DeleteRoute: RouteIdParam;
   /** Without `waypointId` or `walkId`, the sheet adds a new one. */
   WaypointEditor: RouteIdParam & { waypointId?: string };
-  WalkEditor: RouteIdParam & { walkId?: string };
+  /** Saving moves the walk to `targetRouteId`. */
+  WalkEditor: RouteIdParam & { walkId?: string; targetRouteId?: string };
+  /** For `movedWalk`, or else for a new walk. */
+  ChooseRoute: { movedWalk?: RouteIdParam & { walkId: string } };
   DeleteAllData: undefined;
   StartOver: undefined;
 };

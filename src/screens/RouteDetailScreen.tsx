@@ -46,6 +46,8 @@ export function RouteDetailScreen({
   const history = getWalkHistory(walks);
   const addWaypoint = (): void =>
     navigation.navigate('WaypointEditor', { routeId });
+  const openHistory = (): void =>
+    navigation.navigate('WalkHistory', { routeId });
   const reviewLink = {
     label: 'Review',
     onPress: () => navigation.navigate('ReviewWalks', { routeId }),
@@ -105,7 +107,12 @@ export function RouteDetailScreen({
           <TimeEstimateCard stats={stats} pace={pace} />
         </View>
 
-        <SectionHeader title="History" />
+        <SectionHeader
+          title="History"
+          link={
+            history ? { label: 'See all', onPress: openHistory } : undefined
+          }
+        />
         <View style={LAYOUT.stack}>
           <HistoryStrip history={history} />
           {findOutdatedWalks(walks, stats).length > 0 && (
@@ -140,7 +147,7 @@ export function RouteDetailScreen({
             onOpenWalk={walk =>
               navigation.navigate('WalkEditor', { routeId, walkId: walk.id })
             }
-            onSeeAll={() => navigation.navigate('WalkHistory', { routeId })}
+            onSeeAll={openHistory}
           />
         )}
       </ScrollView>

@@ -47,7 +47,7 @@ function RouteBrowser(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const routeSort = useAppSelector(state => state.settings.routeSort);
-  const sortedRecords = useSortedRecords();
+  const sortedRecords = useSortedRecords(routeSort);
   const [query, setQuery] = useState('');
   const records = useMemo(
     () => searchRoutes(sortedRecords, query),

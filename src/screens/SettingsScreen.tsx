@@ -6,6 +6,7 @@ import { ActionList } from '../components/common/ActionList';
 import { AppText } from '../components/common/AppText';
 import {
   ArchiveRestoreIcon,
+  FileSpreadsheetIcon,
   ShareIcon,
   TrashIcon,
 } from '../components/common/icons';
@@ -16,9 +17,13 @@ import { PrivacyStatement } from '../components/settings/PrivacyStatement';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useDataSummary } from '../hooks/useDataSummary';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';
-import { exportAllData } from '../store/exportThunks';
+import { exportAllData, exportWalkSpreadsheet } from '../store/exportThunks';
 import { pickRestoreFile } from '../store/restoreThunks';
-import { selectHasCachedExport, selectHasRoutes } from '../store/selectors';
+import {
+  selectHasCachedExport,
+  selectHasRoutes,
+  selectWalkCount,
+} from '../store/selectors';
 import { saveSettings } from '../store/settingsThunks';
 import { LAYOUT } from '../styles/layout';
 
@@ -30,6 +35,8 @@ export function SettingsScreen(): ReactElement {
   const hasRoutes = useAppSelector(selectHasRoutes);
   const hasCachedExport = useAppSelector(selectHasCachedExport);
   const exportTask = useExclusiveTask();
+  const spreadsheetTask = useExclusiveTask();
+  const hasWalks = useAppSelector(state => selectWalkCount(state) > 0);
   const restoreTask = useExclusiveTask();
 
   async function startRestore(): Promise<void> {
@@ -57,6 +64,19 @@ export function SettingsScreen(): ReactElement {
               isBusy: exportTask.isRunning,
               onPress: () =>
                 exportTask.runTask(() => dispatch(exportAllData())),
+            },
+            {
+              icon: FileSpreadsheetIcon,
+              title: 'Export walks as a spreadsheet',
+              subtitle: hasWalks
+                ? 'A CSV file. Only the JSON export can be restored'
+                : 'No walks to export yet',
+              isDisabled: !hasWalks,
+              isBusy: spreadsheetTask.isRunning,
+              onPress: () =>
+                spreadsheetTask.runTask(() =>
+                  dispatch(exportWalkSpreadsheet()),
+                ),
             },
             {
               icon: ArchiveRestoreIcon,

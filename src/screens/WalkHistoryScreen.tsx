@@ -1,5 +1,6 @@
 import { groups } from 'd3-array';
 import { useCallback, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button } from '../components/common/Button';
 import { EmptyMessage } from '../components/common/EmptyMessage';
 import { GroupedList } from '../components/common/GroupedList';
@@ -9,6 +10,10 @@ import { Screen } from '../components/common/Screen';
 import { SectionHeader } from '../components/common/SectionHeader';
 import { StackHeader } from '../components/common/StackHeader';
 import { HistoryStrip } from '../components/walks/HistoryStrip';
+import {
+  MIN_CHARTED_WALK_COUNT,
+  TimesChart,
+} from '../components/walks/TimesChart';
 import { WalkRow } from '../components/walks/WalkRow';
 import type { Walk } from '../domain/entities';
 import { getYear } from '../domain/format/dates';
@@ -16,6 +21,7 @@ import { isMarkedFastest } from '../domain/walks/walkHistory';
 import { useRouteRecord } from '../hooks/useRouteRecord';
 import type { ScreenProps } from '../navigation/routeParams';
 import { getWalkHistory } from '../store/memoizedFunctions';
+import { LAYOUT } from '../styles/layout';
 
 function groupByYear(
   walks: readonly Walk[],
@@ -60,7 +66,14 @@ export function WalkHistoryScreen({
       ) : (
         <GroupedList
           groups={years}
-          header={<HistoryStrip history={history} hasTotalHours />}
+          header={
+            <View style={LAYOUT.stack}>
+              <HistoryStrip history={history} hasTotalHours />
+              {walks.length >= MIN_CHARTED_WALK_COUNT && (
+                <TimesChart walks={walks} fastestWalk={history.fastestWalk} />
+              )}
+            </View>
+          }
           renderHeading={({ year }) => <SectionHeader title={year} />}
           renderItem={(walk: Walk, position) => (
             <WalkRow

@@ -6,22 +6,30 @@ import { StackHeader } from '../components/common/StackHeader';
 import { HoursSummary } from '../components/totals/HoursSummary';
 import { NoWalksMessage } from '../components/totals/NoWalksMessage';
 import { RouteRanking } from '../components/totals/RouteRanking';
-import { useAppSelector } from '../hooks/storeHooks';
 import { useFormatter } from '../hooks/useFormatter';
+import { usePeriod } from '../hooks/usePeriod';
+import { popToRoutes } from '../navigation/navigationActions';
 import type { ScreenProps } from '../navigation/routeParams';
-import { selectTotals } from '../store/selectors';
 
 export function WalkingHoursScreen({
   navigation,
+  route: { params },
 }: ScreenProps<'WalkingHours'>): ReactElement {
   const { formatExactTime } = useFormatter();
-  const totals = useAppSelector(selectTotals);
+  const { totals, ...period } = usePeriod(params.year);
 
   return (
-    <Screen header={<StackHeader title="Walking hours" />}>
+    <Screen
+      header={
+        <StackHeader
+          title="Walking hours"
+          subtitle={period.year ?? 'All time'}
+        />
+      }
+    >
       {totals === null ? (
         <NoWalksMessage
-          onOpenRoutes={() => navigation.popTo('Tabs', { screen: 'Routes' })}
+          onOpenRoutes={() => navigation.dispatch(popToRoutes())}
         />
       ) : (
         <RouteRanking
@@ -34,6 +42,7 @@ export function WalkingHoursScreen({
           header={
             <View>
               <HoursSummary
+                {...period}
                 totals={totals}
                 onOpenWalk={({ routeId, id }) =>
                   navigation.navigate('WalkEditor', { routeId, walkId: id })

@@ -4,6 +4,7 @@ import {
 } from '../domain/export/exportFile';
 import { toDataSet, type RouteRecord } from '../domain/routeRecord';
 import { formatRouteTable } from '../domain/table/formatRouteTable';
+import { formatWalkSpreadsheet } from '../domain/table/formatWalkSpreadsheet';
 import { getFormatter } from './memoizedFunctions';
 import { cachedExportDeleted, cachedExportsFound } from './sessionSlice';
 import type { AppThunk } from './store';
@@ -21,7 +22,7 @@ function deleteCachedExport(fileName: string): AppThunk<Promise<void>> {
 
 /** Resolves once the file is written. It does not await the share sheet, which may never settle. */
 function shareAsFile(
-  extension: 'json',
+  extension: 'json' | 'csv',
   createText: (exportedAt: Date) => string,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
@@ -58,6 +59,20 @@ export function exportAllData(): AppThunk<Promise<void>> {
     return dispatch(
       shareAsFile('json', exportedAt =>
         serializeExport({ dataSet: toDataSet(records), settings }, exportedAt),
+      ),
+    );
+  };
+}
+
+export function exportWalkSpreadsheet(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { services }) => {
+    const { records, settings } = getState();
+    return dispatch(
+      shareAsFile('csv', () =>
+        formatWalkSpreadsheet(
+          records,
+          getFormatter(settings.units, services.locale),
+        ),
       ),
     );
   };

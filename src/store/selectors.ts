@@ -3,8 +3,14 @@ import { shallowEqual } from 'react-redux';
 import type { Walk } from '../domain/entities';
 import { findRecord, type RouteRecord } from '../domain/routeRecord';
 import { sortRoutes } from '../domain/routes/routeOrder';
+import type { RouteSort } from '../domain/settings';
+import {
+  compareWithLastYear,
+  filterByYear,
+  groupByMonth,
+} from '../domain/walks/periods';
 import { computeOverallPace, type Pace } from '../domain/walks/timeEstimate';
-import { computeTotals } from '../domain/walks/totals';
+import { computeTotals, type Totals } from '../domain/walks/totals';
 import { getNameCollator, getRoutePace } from './memoizedFunctions';
 import type { RootState } from './store';
 
@@ -26,8 +32,8 @@ export function selectRouteRecord(
 export const selectSortedRecords = createSelector(
   [
     selectRecords,
-    state => state.settings.routeSort,
-    (_state, languageTag: string) => languageTag,
+    (_state, routeSort: RouteSort) => routeSort,
+    (_state, _routeSort, languageTag: string) => languageTag,
   ],
   (records, routeSort, languageTag) =>
     sortRoutes(records, routeSort, getNameCollator(languageTag)),
@@ -67,6 +73,31 @@ const selectWalkedRoutes = createSelector(
 );
 
 export const selectTotals = createSelector([selectWalkedRoutes], computeTotals);
+
+const selectYearTotals = createSelector(
+  [selectWalkedRoutes, (_state, year: string) => year],
+  (routes, year) => computeTotals(filterByYear(routes, year)),
+);
+
+/** Of `year`, or of all time without one. */
+export function selectPeriodTotals(
+  state: RootState,
+  year?: string,
+): Totals | null {
+  return year === undefined
+    ? selectTotals(state)
+    : selectYearTotals(state, year);
+}
+
+export const selectLastYearComparison = createSelector(
+  [selectWalkedRoutes, (state: RootState) => state.session.today],
+  compareWithLastYear,
+);
+
+export const selectWalksByMonth = createSelector(
+  [selectWalkedRoutes],
+  groupByMonth,
+);
 
 export function selectWalkCount(state: RootState): number {
   return state.records.reduce(

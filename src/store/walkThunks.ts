@@ -1,7 +1,12 @@
-import { shallowEqual } from 'react-redux';
 import type { RouteSnapshot, Walk, WalkFields } from '../domain/entities';
 import { formatDate } from '../domain/format/dates';
-import { findOutdatedWalks, takeSnapshot } from '../domain/walks/snapshots';
+import { findRecord } from '../domain/routeRecord';
+import {
+  findOutdatedWalks,
+  matchesProfile,
+  takeSnapshot,
+} from '../domain/walks/snapshots';
+import { describeSavedWalk } from '../domain/walks/walkHistory';
 import { commitRouteWrite, type WriteThunk } from './commitWrite';
 import { getProfileStats } from './memoizedFunctions';
 import { selectRouteRecord } from './selectors';
@@ -12,7 +17,7 @@ export function insertWalk(routeId: string, fields: WalkFields): WriteThunk {
   return commitRouteWrite(
     'insertWalk',
     routeId,
-    ({ waypoints }, { createId, timestamp, today }) => {
+    ({ waypoints, walks }, { createId, timestamp, formatter, today }) => {
       const walk = {
         id: createId(),
         routeId,
@@ -23,28 +28,60 @@ export function insertWalk(routeId: string, fields: WalkFields): WriteThunk {
       return {
         value: {
           added: { walks: [walk] },
-          message: `Walk on ${formatDate(walk.date, today)} saved`,
+          message: describeSavedWalk(walk, walks, formatter, today),
         },
       };
     },
   );
 }
 
+/** With another `targetRouteId`, the walk moves to that route and takes its current figures, and Undo is offered. */
 export function saveWalk(
   { id, routeId }: Walk,
   fields: WalkFields,
+  targetRouteId = routeId,
 ): WriteThunk {
-  return commitRouteWrite('saveWalk', routeId, ({ walks }) => {
-    const walk = walks.find(row => row.id === id);
-    return walk === undefined
-      ? { error: 'This walk has been deleted' }
-      : {
+  return commitRouteWrite(
+    'saveWalk',
+    targetRouteId,
+    (target, { records, formatter, today }) => {
+      const walk = findRecord(records, routeId)?.walks.find(
+        row => row.id === id,
+      );
+      if (walk === undefined) {
+        return { error: 'This walk has been deleted' };
+      }
+      const removed = { walks: [walk] };
+      const edited = { ...walk, ...fields };
+      if (targetRouteId === routeId) {
+        // An unchanged time is no new record.
+        const rivalWalks =
+          edited.durationS === walk.durationS
+            ? []
+            : target.walks.filter(row => row !== walk);
+        return {
           value: {
-            removed: { walks: [walk] },
-            added: { walks: [{ ...walk, ...fields }] },
+            removed,
+            added: { walks: [edited] },
+            message: describeSavedWalk(edited, rivalWalks, formatter, today),
           },
         };
-  });
+      }
+      const moved = {
+        ...edited,
+        routeId: targetRouteId,
+        ...takeSnapshot(getProfileStats(target.waypoints)),
+      };
+      return {
+        value: {
+          removed,
+          added: { walks: [moved] },
+          message: `Walk on ${formatDate(moved.date, today)} moved to ${target.route.name}`,
+          isUndoable: true,
+        },
+      };
+    },
+  );
 }
 
 export function removeWalk({ id, routeId }: Walk): WriteThunk {
@@ -92,7 +129,7 @@ export function offerReview(
     const stats = getProfileStats(record.waypoints);
     if (
       stats.hasProfile &&
-      !shallowEqual(takeSnapshot(stats), previousSnapshot) &&
+      !matchesProfile(previousSnapshot, stats) &&
       findOutdatedWalks(record.walks, stats).length > 0
     ) {
       dispatch(

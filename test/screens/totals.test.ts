@@ -10,7 +10,12 @@ import {
   queryHeading,
 } from '../support/screenQueries';
 import { pressButton, pressRadio } from '../support/userActions';
-import { buildWalkedRidgeLoop, logWalk, renderTab } from '../support/userFlows';
+import {
+  buildRidgeLoop,
+  buildWalkedRidgeLoop,
+  logWalk,
+  renderTab,
+} from '../support/userFlows';
 
 const NO_PROFILE = { routeLengthM: 0, routeAscentM: 0, routeDescentM: 0 };
 
@@ -108,27 +113,114 @@ describe('monthly bars', () => {
 
     await pressRadio(/^March 2026/);
 
-    expect(screen.getByText('March 2026 · 1 walk')).toBeOnTheScreen();
+    expect(screen.getByText('March 2026')).toBeOnTheScreen();
   });
+});
 
-  test('page back as far as the oldest walk', async () => {
+describe('a year', () => {
+  async function chooseYear(year: string, options = buildTwoRoutes()) {
+    await renderTab('Totals', options);
+    await pressRadio(year);
+  }
+
+  test('is offered if it has walks, after All time', async () => {
     await renderTotals();
 
-    await pressButton('Earlier months');
-
-    expect(getMonthLabels()).toContain('December 2024, 1 walk, 4 kilometres');
-    expect(queryButton('Earlier months')).toBeDisabled();
+    expect(getTexts(screen.getByLabelText('Period'))).toEqual([
+      'All time',
+      '2026',
+      '2024',
+    ]);
   });
 
-  test('page forward as far as this month', async () => {
-    await renderTotals();
-    await pressButton('Earlier months');
+  test('limits the cards', async () => {
+    await chooseYear('2026');
 
-    await pressButton('Later months');
-
-    expect(screen.getByText('Last 12 months')).toBeOnTheScreen();
-    expect(queryButton('Later months')).toBeDisabled();
+    expect(
+      [
+        'Total hours',
+        'Total distance',
+        'Total ascent',
+        'Biggest single ascent',
+      ].map(getFigure),
+    ).toEqual(['4.1 h', '16.00 km', '1,160 m', '580 m']);
   });
+
+  test('has the bars of January to December', async () => {
+    await chooseYear('2024');
+
+    expect([0, 11].map(index => getMonthLabels()[index])).toEqual([
+      'January 2024, 0 walks, 0 kilometres',
+      'December 2024, 1 walk, 4 kilometres',
+    ]);
+  });
+
+  test('limits the ranking', async () => {
+    await chooseYear('2024');
+
+    expect(getLabels(/%$/)).toEqual(['Quarry path, 4 kilometres, 100%']);
+  });
+
+  test('limits Walking hours', async () => {
+    await chooseYear('2024');
+
+    await pressButton(/^Total hours/);
+
+    expect(getLabels(/%$/)).toEqual(['Quarry path, 5 hours 0 minutes, 100%']);
+  });
+
+  test('that loses its last walk falls back to All time', async () => {
+    await chooseYear('2024');
+    await pressButton('1 walk');
+    await pressButton(/^Quarry path, 1 Dec/);
+    await pressButton('Delete walk');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('radio', { name: 'All time' })).toBeChecked();
+  });
+
+  test('that is the current one is compared with last year up to this date', async () => {
+    const { routes, walks } = buildWalkedRidgeLoop();
+    const lastYearWalks = ['2025-04-15', '2025-04-16'].map(date =>
+      buildWalk({ date, durationS: 5400 }),
+    );
+
+    await chooseYear('2026', { routes, walks: [...walks, ...lastYearWalks] });
+
+    expect(screen.getByText('1.5 h by this date in 2025')).toBeOnTheScreen();
+  });
+
+  test('is not compared with a year without walks', async () => {
+    await chooseYear('2026');
+
+    expect(screen.queryByText(/by this date/)).toBeNull();
+  });
+
+  test('has the skyline of its most walked route', async () => {
+    await chooseYear('2026');
+
+    // The five waypoints of Ridge loop, from edge to edge.
+    expect(queryDrawing('skyline').props.d).toMatch(
+      /^M360,779L820,205L1280,615L1740,0L2200,820V/,
+    );
+  });
+});
+
+test('walks that count for time only lead to Review once their route has a profile', async () => {
+  await renderTab('Totals', {
+    ...buildRidgeLoop(),
+    walks: [buildWalk(NO_PROFILE)],
+  });
+  expect(
+    screen.getByText(
+      '1 walk on Ridge loop counts for time only, but the route now has a profile.',
+    ),
+  ).toBeOnTheScreen();
+
+  await pressButton('Review');
+
+  expect(queryHeading('Review walks')).toBeOnTheScreen();
 });
 
 describe('Distance by route', () => {
@@ -139,6 +231,16 @@ describe('Distance by route', () => {
       'Ridge loop, 16 kilometres, 80%',
       'Quarry path, 4 kilometres, 20%',
     ]);
+  });
+
+  test("scales the bars to the leader's", async () => {
+    await renderTotals();
+
+    const bars = screen.getAllByTestId('share-bar', {
+      includeHiddenElements: true,
+    });
+
+    expect(bars.map(bar => bar.props.width)).toEqual([324, 81]);
   });
 
   test('a row opens its route', async () => {

@@ -200,7 +200,9 @@ describe('editing', () => {
     await openStoredWalk(buildWalk(OLDER_SNAPSHOT));
 
     expect(
-      screen.getByText(/6\.00 km · 300 m ascent · 200 m descent/),
+      screen.getByLabelText(
+        'Ridge loop, 6 kilometres. Route ascent 300 metres, descent 200 metres',
+      ),
     ).toBeOnTheScreen();
   });
 

@@ -47,12 +47,12 @@ function DescriptionLines({
         <HeightChange
           direction="ascent"
           heightChangeM={description.ascentM}
-          isPill
+          variant="pill"
         />
         <HeightChange
           direction="descent"
           heightChangeM={description.descentM}
-          isPill
+          variant="pill"
         />
       </View>
       {description.estimate !== undefined && (

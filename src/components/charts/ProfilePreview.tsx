@@ -46,8 +46,16 @@ export function ProfilePreview({
           {caption}
         </View>
         <View style={LAYOUT.wrap}>
-          <HeightChange direction="ascent" heightChangeM={ascentM} isPill />
-          <HeightChange direction="descent" heightChangeM={descentM} isPill />
+          <HeightChange
+            direction="ascent"
+            heightChangeM={ascentM}
+            variant="pill"
+          />
+          <HeightChange
+            direction="descent"
+            heightChangeM={descentM}
+            variant="pill"
+          />
         </View>
       </View>
       {children}

@@ -28,6 +28,7 @@ export function ShareBar({
         <Rect {...shape} width={width} fill={colors.surfaceMuted} />
         <Rect
           {...shape}
+          testID="share-bar"
           width={Math.max(BAR_HEIGHT, width * fraction)}
           fill={colors[color]}
         />

@@ -10,7 +10,7 @@ import { ChartLabel } from './ChartLabel';
 
 interface ValueAxisProps {
   ticks: readonly Tick[];
-  unitSymbol: string;
+  unitSymbol?: string;
   plot: PlotArea;
   fontSize: number;
 }
@@ -30,11 +30,13 @@ export function ValueAxis({
   } as const;
   return (
     <>
-      <ChartLabel
-        {...labelProps}
-        y={plot.top - fontSize * 1.4}
-        text={unitSymbol}
-      />
+      {unitSymbol !== undefined && (
+        <ChartLabel
+          {...labelProps}
+          y={plot.top - fontSize * 1.4}
+          text={unitSymbol}
+        />
+      )}
       {ticks.map(({ position, label }) => (
         <Fragment key={label}>
           <Line

@@ -17,6 +17,8 @@ interface ListRow<Group> {
 interface GroupedListProps<Item, Group> {
   groups: readonly (Group & ListGroup<Item>)[];
   header?: ReactElement;
+  /** The list opens at this group's heading. */
+  initialGroup?: Group;
   renderHeading(group: Group): ReactElement;
   renderItem(item: Item, position: GroupPosition): ReactElement;
 }
@@ -37,6 +39,7 @@ function listRows<Group extends ListGroup<unknown>>(
 export function GroupedList<Item, Group>({
   groups,
   header,
+  initialGroup,
   renderHeading,
   renderItem,
 }: GroupedListProps<Item, Group>): ReactElement {
@@ -44,6 +47,9 @@ export function GroupedList<Item, Group>({
   return (
     <VirtualList
       data={rows}
+      initialScrollIndex={
+        initialGroup && rows.findIndex(row => row.group === initialGroup)
+      }
       keyExtractor={({ groupIndex, itemIndex }) => `${groupIndex}:${itemIndex}`}
       getItemType={({ itemIndex }) => (itemIndex < 0 ? 'heading' : 'item')}
       ListHeaderComponent={header}

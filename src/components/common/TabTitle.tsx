@@ -1,23 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../styles/layout';
-import { SCREEN_MARGIN, SPACING } from '../../styles/metrics';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../styles/metrics';
 import { AppText } from './AppText';
+import { LinkButton, type LinkButtonProps } from './LinkButton';
 
 interface TabTitleProps {
   title: string;
-  caption?: string;
+  link?: LinkButtonProps;
 }
 
-export function TabTitle({ title, caption }: TabTitleProps): ReactElement {
+export function TabTitle({ title, link }: TabTitleProps): ReactElement {
   return (
     <View style={[styles.header, LAYOUT.spread]}>
       <AppText role="heading" variant="title">
         {title}
       </AppText>
-      {caption !== undefined && (
-        <AppText variant="secondary">{caption}</AppText>
-      )}
+      {link && <LinkButton {...link} hasChevron />}
     </View>
   );
 }
@@ -25,7 +24,9 @@ export function TabTitle({ title, caption }: TabTitleProps): ReactElement {
 const styles = StyleSheet.create({
   header: {
     paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: SPACING.lg,
-    paddingBottom: SPACING.md,
+    minHeight: MIN_TOUCH_SIZE + SPACING.lg,
+    alignContent: 'center',
+    paddingTop: SPACING.md - 2,
+    paddingBottom: SPACING.sm - 2,
   },
 });

@@ -43,3 +43,5 @@ export { default as CloseIcon } from 'lucide-react-native/icons/x';
 export { default as ClipboardPasteIcon } from 'lucide-react-native/icons/clipboard-paste';
 export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle-alert';
 export { default as RulerIcon } from 'lucide-react-native/icons/ruler';
+export { default as HistoryIcon } from 'lucide-react-native/icons/history';
+export { default as FileSpreadsheetIcon } from 'lucide-react-native/icons/file-spreadsheet';

@@ -10,14 +10,14 @@ import { DirectionArrow } from './DirectionArrow';
 interface HeightChangeProps {
   direction: SlopeDirection;
   heightChangeM: number;
-  isPill?: boolean;
+  variant?: 'regular' | 'small' | 'pill';
 }
 
 /** An ascent or a descent, with its arrow and colour. */
 export function HeightChange({
   direction,
   heightChangeM,
-  isPill = false,
+  variant = 'regular',
 }: HeightChangeProps): ReactElement {
   const { colors } = useTheme();
   const { formatHeight } = useFormatter();
@@ -26,15 +26,18 @@ export function HeightChange({
     <View
       style={[
         styles.content,
-        isPill && [
+        variant === 'pill' && [
           styles.pill,
           { backgroundColor: colors[`${direction}Tint`] },
         ],
       ]}
     >
-      <DirectionArrow direction={direction} size={isPill ? 14 : 16} />
+      <DirectionArrow
+        direction={direction}
+        size={variant === 'regular' ? 16 : 14}
+      />
       <AppText
-        variant={isPill ? 'secondaryStrong' : 'bodyStrong'}
+        variant={variant === 'regular' ? 'bodyStrong' : 'secondaryStrong'}
         color={direction}
       >
         {formatHeight(heightChangeM).text}

@@ -68,12 +68,12 @@ const styles = StyleSheet.create({
   paddedStart: { paddingLeft: SPACING.md },
   paddedEnd: { paddingRight: SPACING.md },
   multiline: {
-    minHeight: 88,
+    minHeight: 72,
     maxHeight: 176,
     lineHeight: TEXT_STYLES.body.lineHeight,
     paddingTop: SPACING.md,
     textAlignVertical: 'top',
   },
   // Leaves room for the error above the keyboard.
-  shortMultiline: { minHeight: 72, maxHeight: 72 },
+  shortMultiline: { maxHeight: 72 },
 });

@@ -1,46 +1,63 @@
+import { max } from 'd3-array';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getMonth } from '../../domain/format/dates';
-import { getAverageDurationS } from '../../domain/format/durations';
 import type { Walk } from '../../domain/entities';
+import { formatMonth, getMonth, getYear } from '../../domain/format/dates';
+import { getAverageDurationS } from '../../domain/format/durations';
+import { compareDescending } from '../../domain/routeRecord';
 import type { Totals } from '../../domain/walks/totals';
 import { useFormatter } from '../../hooks/useFormatter';
+import type { Period } from '../../hooks/usePeriod';
 import { useToday } from '../../hooks/useToday';
 import { LAYOUT } from '../../styles/layout';
-import { FigureStrip } from '../figures/FigureStrip';
 import { getGroupPosition } from '../common/GroupedRow';
 import { SectionHeader } from '../common/SectionHeader';
+import { FigureStrip } from '../figures/FigureStrip';
 import { HoursCard } from './HoursCard';
 import { RankingRow } from './RankingRow';
 
-interface HoursSummaryProps {
+interface HoursSummaryProps extends Period {
   totals: Totals;
   onOpenWalk(walk: Walk): void;
 }
 
 export function HoursSummary({
+  year,
   totals,
   onOpenWalk,
+  ...hoursCardProps
 }: HoursSummaryProps): ReactElement {
   const { formatHours, formatWalkTime, formatExactTime } = useFormatter();
-  const currentMonth = getMonth(useToday());
-  const { durationByYear, longestWalk } = totals;
-  const maxYearDurationS = Math.max(
-    ...durationByYear.map(entry => entry.durationS),
-  );
+  const today = useToday();
+  const { durationByYear, sumsByMonth, longestWalk } = totals;
+  const rows =
+    year === undefined
+      ? durationByYear.map(entry => ({
+          name: entry.year,
+          durationS: entry.durationS,
+        }))
+      : Array.from(sumsByMonth)
+          .sort(([first], [second]) => compareDescending(first, second))
+          .map(([month, { durationS }]) => ({
+            name: formatMonth(month),
+            durationS,
+          }));
+  const maxDurationS = max(rows, row => row.durationS)!;
+  const monthFigure =
+    year === undefined || year === getYear(today)
+      ? {
+          label: 'This month',
+          figure: formatHours(sumsByMonth.get(getMonth(today))?.durationS ?? 0),
+        }
+      : { label: 'Best month', figure: formatHours(maxDurationS) };
 
   return (
     <View>
       <View style={LAYOUT.stack}>
-        <HoursCard sums={totals} />
+        <HoursCard {...hoursCardProps} sums={totals} />
         <FigureStrip
           figures={[
-            {
-              label: 'This month',
-              figure: formatHours(
-                totals.sumsByMonth.get(currentMonth)?.durationS ?? 0,
-              ),
-            },
+            monthFigure,
             {
               label: 'Average walk',
               figure: formatWalkTime(
@@ -55,14 +72,14 @@ export function HoursSummary({
           ]}
         />
       </View>
-      <SectionHeader title="By year" />
-      {durationByYear.map(({ year, durationS }, index) => (
+      <SectionHeader title={year === undefined ? 'By year' : 'By month'} />
+      {rows.map(({ name, durationS }, index) => (
         <RankingRow
-          key={year}
-          name={year}
+          key={name}
+          name={name}
           figure={formatExactTime(durationS)}
-          fraction={durationS / maxYearDurationS}
-          {...getGroupPosition(index, durationByYear.length)}
+          fraction={durationS / maxDurationS}
+          {...getGroupPosition(index, rows.length)}
         />
       ))}
     </View>

@@ -1,31 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatMonth, getMonth, type Month } from '../../domain/format/dates';
 import {
-  formatMonth,
-  formatShortMonth,
-  getMonth,
-  type Month,
-} from '../../domain/format/dates';
-import {
-  getMonthPage,
   getMetricValue,
+  listMonths,
   type MonthlyMetric,
-} from '../../domain/walks/monthPage';
-import type { Totals } from '../../domain/walks/totals';
+} from '../../domain/walks/monthlyFigures';
+import { EMPTY_WALK_SUMS, type Totals } from '../../domain/walks/totals';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
 import { MonthlyBars } from '../charts/MonthlyBars';
 import { AppText } from '../common/AppText';
+import { LinkButton } from '../common/LinkButton';
+import { ReadableGroup } from '../common/ReadableGroup';
+import { Surface } from '../common/Surface';
 import { DirectionArrow } from '../figures/DirectionArrow';
 import { FigureText } from '../figures/FigureText';
-
-import { IconButton } from '../common/IconButton';
-import { ChevronLeftIcon, ChevronRightIcon } from '../common/icons';
-import { ReadableGroup } from '../common/ReadableGroup';
 import { SegmentedControl } from '../forms/SegmentedControl';
-import { Surface } from '../common/Surface';
 
 const METRIC_OPTIONS: readonly { value: MonthlyMetric; label: string }[] = [
   { value: 'distance', label: 'Distance' },
@@ -34,21 +27,24 @@ const METRIC_OPTIONS: readonly { value: MonthlyMetric; label: string }[] = [
   { value: 'hours', label: 'Hours' },
 ];
 
+interface MonthlyTotalsProps extends Pick<Totals, 'sumsByMonth'> {
+  /** `undefined` for the last 12 months. */
+  year?: string;
+  onOpenMonth(month: Month): void;
+}
+
 export function MonthlyTotals({
   sumsByMonth,
-}: Pick<Totals, 'sumsByMonth'>): ReactElement {
+  year,
+  onOpenMonth,
+}: MonthlyTotalsProps): ReactElement {
   const formatter = useFormatter();
   const today = useToday();
   const [metric, setMetric] = useState<MonthlyMetric>('distance');
-  const [pageIndex, setPageIndex] = useState(0);
   const [tappedMonth, setTappedMonth] = useState<Month | null>(null);
 
-  const { months, hasEarlierPage, hasLaterPage } = getMonthPage(
-    sumsByMonth,
-    getMonth(today),
-    pageIndex,
-  );
-  const bars = months.map(({ month, sums }) => {
+  const bars = listMonths(getMonth(today), year).map(month => {
+    const sums = sumsByMonth.get(month) ?? EMPTY_WALK_SUMS;
     const { value, figure } = getMetricValue(sums, metric, formatter);
     const walks = formatter.formatCount(sums.walkCount, 'walk');
     return {
@@ -65,13 +61,9 @@ export function MonthlyTotals({
     bars.find(bar => bar.month === tappedMonth) ??
     bars.filter(bar => bar.hasWalks).at(-1) ??
     lastBar;
-  const period =
-    pageIndex === 0
-      ? 'Last 12 months'
-      : `${formatShortMonth(bars[0].month)} – ${formatShortMonth(lastBar.month)}`;
 
   return (
-    <Surface>
+    <Surface style={styles.card}>
       <View style={[styles.controls, LAYOUT.stack]}>
         <SegmentedControl
           label="Monthly figure"
@@ -79,15 +71,24 @@ export function MonthlyTotals({
           value={metric}
           onChange={setMetric}
         />
-        <ReadableGroup label={selected.spokenLabel}>
-          <AppText variant="caption">{`${formatMonth(selected.month)} · ${selected.walks}`}</AppText>
-          <View style={LAYOUT.inline}>
-            {(metric === 'ascent' || metric === 'descent') && (
-              <DirectionArrow direction={metric} size={20} />
-            )}
-            <FigureText figure={selected.figure} />
-          </View>
-        </ReadableGroup>
+        <View style={LAYOUT.spread}>
+          <ReadableGroup label={selected.spokenLabel}>
+            <AppText variant="caption">{formatMonth(selected.month)}</AppText>
+            <View style={LAYOUT.inline}>
+              {(metric === 'ascent' || metric === 'descent') && (
+                <DirectionArrow direction={metric} size={20} />
+              )}
+              <FigureText figure={selected.figure} />
+            </View>
+          </ReadableGroup>
+          {selected.hasWalks && (
+            <LinkButton
+              label={selected.walks}
+              hasChevron
+              onPress={() => onOpenMonth(selected.month)}
+            />
+          )}
+        </View>
       </View>
       <MonthlyBars
         bars={bars}
@@ -96,25 +97,6 @@ export function MonthlyTotals({
         selectedMonth={selected.month}
         onSelect={setTappedMonth}
       />
-      <View style={styles.pager}>
-        <IconButton
-          label="Earlier months"
-          isRepeatable
-          icon={ChevronLeftIcon}
-          isDisabled={!hasEarlierPage}
-          onPress={() => setPageIndex(pageIndex + 1)}
-        />
-        <AppText variant="secondary" style={[LAYOUT.fill, LAYOUT.centeredText]}>
-          {period}
-        </AppText>
-        <IconButton
-          label="Later months"
-          isRepeatable
-          icon={ChevronRightIcon}
-          isDisabled={!hasLaterPage}
-          onPress={() => setPageIndex(pageIndex - 1)}
-        />
-      </View>
     </Surface>
   );
 }
@@ -125,5 +107,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.xs,
   },
-  pager: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
+  card: { paddingBottom: SPACING.md },
 });

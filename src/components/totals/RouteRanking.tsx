@@ -39,7 +39,7 @@ export function RouteRanking({
         <RankingRow
           name={route.name}
           figure={formatValue(value)}
-          fraction={value / total}
+          fraction={value / entries[0].value}
           share={formatShare(value, total)}
           onPress={() => onOpenRoute(route.id)}
           {...getGroupPosition(index, entries.length)}

@@ -4,15 +4,16 @@ import { formatDate } from '../../domain/format/dates';
 import { MISSING_FIGURE, type Figure } from '../../domain/format/formatter';
 import type { Totals } from '../../domain/walks/totals';
 import { useFormatter } from '../../hooks/useFormatter';
+import type { Period } from '../../hooks/usePeriod';
 import { useToday } from '../../hooks/useToday';
 import { LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
-import { FigureText } from '../figures/FigureText';
-import { HeightChangeTiles } from '../figures/HeightChangeTiles';
 import { FootprintsIcon, TrophyIcon, type LucideIcon } from '../common/icons';
 import { ReadableGroup } from '../common/ReadableGroup';
 import { RowContent } from '../common/RowContent';
 import { Surface } from '../common/Surface';
+import { FigureText } from '../figures/FigureText';
+import { HeightChangeTiles } from '../figures/HeightChangeTiles';
 import { HoursCard } from './HoursCard';
 
 interface FigureCardProps {
@@ -48,7 +49,7 @@ function FigureCard({
   );
 }
 
-interface TotalsSummaryProps {
+interface TotalsSummaryProps extends Pick<Period, 'comparison' | 'skyline'> {
   totals: Totals;
   onOpenHours(): void;
   onOpenRoute(routeId: string): void;
@@ -58,6 +59,7 @@ export function TotalsSummary({
   totals,
   onOpenHours,
   onOpenRoute,
+  ...hoursCardProps
 }: TotalsSummaryProps): ReactElement {
   const { formatLength, formatHeight } = useFormatter();
   const today = useToday();
@@ -75,7 +77,7 @@ export function TotalsSummary({
 
   return (
     <View style={LAYOUT.stack}>
-      <HoursCard sums={totals} onPress={onOpenHours} />
+      <HoursCard {...hoursCardProps} sums={totals} onPress={onOpenHours} />
       <FigureCard
         icon={FootprintsIcon}
         title="Total distance"

@@ -5,6 +5,7 @@ import {
   isMarkedFastest,
   type WalkHistory,
 } from '../../domain/walks/walkHistory';
+import { useFormatter } from '../../hooks/useFormatter';
 import { getGroupPosition } from '../common/GroupedRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { WalkRow } from './WalkRow';
@@ -24,12 +25,20 @@ export function RecentWalks({
   onOpenWalk,
   onSeeAll,
 }: RecentWalksProps): ReactElement {
+  const { formatCount } = useFormatter();
   const recentWalks = walks.slice(0, MAX_ROW_COUNT);
   return (
     <View>
       <SectionHeader
         title="Recent walks"
-        link={{ label: 'See all', onPress: onSeeAll }}
+        link={
+          walks.length > MAX_ROW_COUNT
+            ? {
+                label: `All ${formatCount(walks.length, 'walk')}`,
+                onPress: onSeeAll,
+              }
+            : undefined
+        }
       />
       {recentWalks.map((walk, index) => (
         <WalkRow

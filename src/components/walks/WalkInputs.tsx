@@ -1,12 +1,19 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { WEATHER_KINDS, type Weather } from '../../domain/entities';
 import { padNumber } from '../../domain/format/dates';
-import { splitDuration } from '../../domain/format/durations';
+import {
+  formatDuration,
+  splitDuration,
+  toSeconds,
+} from '../../domain/format/durations';
 import { DURATION_RANGE_S } from '../../domain/limits';
 import type { WalkDraft, WalkErrors } from '../../domain/walks/walkForm';
 import { WEATHER_LABELS } from '../../domain/walks/weather';
+import { SPACING } from '../../styles/metrics';
 import { EqualColumns } from '../common/EqualColumns';
+import { HistoryIcon } from '../common/icons';
+import { Chip } from '../forms/Chip';
 import { FieldGroup } from '../forms/FieldGroup';
 import { PickerField, type PickerOption } from '../forms/PickerField';
 import { TextField } from '../forms/TextField';
@@ -36,12 +43,15 @@ type PickerName = 'date' | 'duration' | 'weather';
 interface WalkInputsProps {
   draft: WalkDraft;
   errors: WalkErrors;
+  /** Offered as "Same as last time". */
+  lastDurationS?: number;
   onChange(changes: Partial<WalkDraft>): void;
 }
 
 export function WalkInputs({
   draft,
   errors,
+  lastDurationS,
   onChange,
 }: WalkInputsProps): ReactElement {
   // One picker is open at a time: a calendar and three wheels do not fit a small screen.
@@ -68,45 +78,59 @@ export function WalkInputs({
         onClosePicker={() => setOpenPicker(null)}
         onChange={date => onChange({ date })}
       />
-      <FieldGroup error={errors.duration}>
-        <EqualColumns>
-          <PickerField
-            {...durationProps}
-            label="Hours"
-            options={HOUR_OPTIONS}
-            value={draft.hours}
-            onChange={hours => onChange({ hours })}
-          />
-          <PickerField
-            {...durationProps}
-            label="Minutes"
-            options={MINUTE_OPTIONS}
-            value={draft.minutes}
-            onChange={minutes => onChange({ minutes })}
-          />
-        </EqualColumns>
-      </FieldGroup>
-      <EqualColumns>
-        <PickerField
-          label="Weather"
-          options={WEATHER_OPTIONS}
-          value={draft.weather}
-          error={errors.weather}
-          isWheelOpen={openPicker === 'weather'}
-          onToggleWheel={() => togglePicker('weather')}
-          onChange={weather => onChange({ weather })}
-        />
-        <TextField
-          label="Weather note"
-          placeholder="Optional"
-          value={draft.weatherNote}
-          error={errors.weatherNote}
-          onChangeText={weatherNote => onChange({ weatherNote })}
-        />
-      </EqualColumns>
+      <View>
+        <FieldGroup error={errors.duration}>
+          <EqualColumns>
+            <PickerField
+              {...durationProps}
+              label="Hours"
+              options={HOUR_OPTIONS}
+              value={draft.hours}
+              onChange={hours => onChange({ hours })}
+            />
+            <PickerField
+              {...durationProps}
+              label="Minutes"
+              options={MINUTE_OPTIONS}
+              value={draft.minutes}
+              onChange={minutes => onChange({ minutes })}
+            />
+          </EqualColumns>
+        </FieldGroup>
+        {lastDurationS !== undefined && (
+          <View style={styles.suggestion}>
+            <Chip
+              icon={HistoryIcon}
+              label={`Same as last time, ${formatDuration(lastDurationS)}`}
+              isSelected={
+                toSeconds(draft) === toSeconds(splitDuration(lastDurationS))
+              }
+              onPress={() => onChange(splitDuration(lastDurationS))}
+            />
+          </View>
+        )}
+      </View>
+      <PickerField
+        label="Weather"
+        options={WEATHER_OPTIONS}
+        value={draft.weather}
+        error={errors.weather}
+        isWheelOpen={openPicker === 'weather'}
+        onToggleWheel={() => togglePicker('weather')}
+        onChange={weather => onChange({ weather })}
+      />
+      <TextField
+        label="Weather note"
+        placeholder="Weather note (optional)"
+        isLabelHidden
+        value={draft.weatherNote}
+        error={errors.weatherNote}
+        onChangeText={weatherNote => onChange({ weatherNote })}
+      />
       <TextField
         label="Note"
-        placeholder="Optional"
+        placeholder="Note (optional)"
+        isLabelHidden
         multiline
         value={draft.note}
         error={errors.note}
@@ -115,3 +139,8 @@ export function WalkInputs({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chip's touch target is taller than it looks.
+  suggestion: { marginTop: SPACING.xs, marginBottom: -SPACING.sm },
+});

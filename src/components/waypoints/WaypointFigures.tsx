@@ -41,7 +41,7 @@ export function WaypointFigures({
     <HeightChange
       direction={riseM > 0 ? 'ascent' : 'descent'}
       heightChangeM={Math.abs(riseM)}
-      isPill
+      variant="pill"
     />
   );
   const leg = legText !== undefined && (

@@ -1,4 +1,5 @@
 import { nice, range as createRange, sum, ticks, tickStep } from 'd3-array';
+import { SECONDS_PER_MINUTE } from '../format/durations';
 import type { Range } from '../limits';
 
 export interface Axis extends Range {
@@ -88,4 +89,21 @@ export function estimateNameWidth(name: string, fontSize: number): number {
           WIDEST_CHARACTER,
       ),
   );
+}
+
+const TIME_STEPS_S = [
+  1, 2, 5, 10, 15, 20, 30, 60, 120, 180, 360, 720, 1440,
+].map(minutes => minutes * SECONDS_PER_MINUTE);
+
+/** Extends `rangeS` outward to ticks that are round on a clock, of which there are at most `maxCount` (at least 4). */
+export function createTimeAxis(rangeS: Range, maxCount: number): Axis {
+  const axes = TIME_STEPS_S.map(stepS => {
+    const min = Math.floor(rangeS.min / stepS) * stepS;
+    const max = Math.max(Math.ceil(rangeS.max / stepS) * stepS, min + stepS);
+    return { min, max, stepS };
+  });
+  const { min, max, stepS } = axes.find(
+    axis => (axis.max - axis.min) / axis.stepS < maxCount,
+  )!;
+  return { min, max, tickValues: createRange(min, max + 1, stepS) };
 }

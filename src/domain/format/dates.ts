@@ -96,8 +96,3 @@ export function formatDateWithWeekday(
 export function formatMonth(month: Month): string {
   return `${MONTH_NAMES[getMonthIndex(month)]} ${getYear(month)}`;
 }
-
-/** "Aug 2026". */
-export function formatShortMonth(month: Month): string {
-  return `${SHORT_MONTH_NAMES[getMonthIndex(month)]} ${getYear(month)}`;
-}

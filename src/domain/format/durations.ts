@@ -2,7 +2,7 @@ import { padNumber } from './dates';
 import { divideAndRound } from './exactNumbers';
 
 export const SECONDS_PER_HOUR = 3600;
-const SECONDS_PER_MINUTE = 60;
+export const SECONDS_PER_MINUTE = 60;
 const MINUTES_PER_HOUR = 60;
 
 export interface HoursAndMinutes {

@@ -13,16 +13,22 @@ export function takeSnapshot({
   };
 }
 
-/** The walks whose snapshot differs from the route. All values are whole micrometres, so `!==` is exact. */
+/** All values are whole micrometres, so `===` is exact. */
+export function matchesProfile(
+  snapshot: RouteSnapshot,
+  stats: ProfileStats,
+): boolean {
+  const current = takeSnapshot(stats);
+  return (
+    snapshot.routeLengthM === current.routeLengthM &&
+    snapshot.routeAscentM === current.routeAscentM &&
+    snapshot.routeDescentM === current.routeDescentM
+  );
+}
+
 export function findOutdatedWalks(
   walks: readonly Walk[],
   stats: ProfileStats,
 ): Walk[] {
-  const current = takeSnapshot(stats);
-  return walks.filter(
-    walk =>
-      walk.routeLengthM !== current.routeLengthM ||
-      walk.routeAscentM !== current.routeAscentM ||
-      walk.routeDescentM !== current.routeDescentM,
-  );
+  return walks.filter(walk => !matchesProfile(walk, stats));
 }

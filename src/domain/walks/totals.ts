@@ -17,7 +17,7 @@ export interface WalkSums {
 
 export interface RankedRoute {
   route: Route;
-  /** Metres or seconds, according to the ranking. */
+  /** Metres, seconds or walks, according to the ranking. */
   value: number;
 }
 
@@ -34,6 +34,8 @@ export interface Totals extends WalkSums {
   /** The rankings are in descending order, and omit routes whose value is 0. */
   distanceByRoute: readonly RankedRoute[];
   durationByRoute: readonly RankedRoute[];
+  /** The count of the walks that have no distance. */
+  timeOnlyByRoute: readonly RankedRoute[];
 }
 
 interface ExactSums {
@@ -127,12 +129,14 @@ export function computeTotals(records: readonly RouteWalks[]): Totals | null {
   const sumsByMonth = new Map<Month, ExactSums>();
   const distances: RankedRoute[] = [];
   const durations: RankedRoute[] = [];
+  const timeOnlyCounts: RankedRoute[] = [];
   let longestWalk = walkedRecords[0].walks[0];
   let biggestAscent = { walk: longestWalk, route: walkedRecords[0].route };
 
   for (const { route, walks } of walkedRecords) {
     let routeDistanceUm = 0;
     let routeDurationS = 0;
+    let timeOnlyCount = 0;
     for (const walk of walks) {
       const { durationS, routeAscentM } = walk;
       const distanceUm = toMicrometres(walk.routeLengthM);
@@ -149,6 +153,9 @@ export function computeTotals(records: readonly RouteWalks[]): Totals | null {
       sums.descentUm += toMicrometres(walk.routeDescentM);
       routeDistanceUm += distanceUm;
       routeDurationS += durationS;
+      if (distanceUm === 0) {
+        timeOnlyCount += 1;
+      }
       if (exceeds(walk, biggestAscent.walk, 'routeAscentM')) {
         biggestAscent = { walk, route };
       }
@@ -158,6 +165,7 @@ export function computeTotals(records: readonly RouteWalks[]): Totals | null {
     }
     distances.push({ route, value: toMetres(routeDistanceUm) });
     durations.push({ route, value: routeDurationS });
+    timeOnlyCounts.push({ route, value: timeOnlyCount });
   }
 
   return {
@@ -170,5 +178,6 @@ export function computeTotals(records: readonly RouteWalks[]): Totals | null {
     durationByYear: sumDurationByYear(sumsByMonth),
     distanceByRoute: rankRoutes(distances),
     durationByRoute: rankRoutes(durations),
+    timeOnlyByRoute: rankRoutes(timeOnlyCounts),
   };
 }
