@@ -54,7 +54,7 @@ async function leaveForTab(name) {
   await openTab(name);
 }
 
-// test/screens/nativeLaunch.test.ts checks that no permission is requested.
+// test/native/launch.test.ts checks that no permission is requested.
 test.each([
   ['Routes', 'No routes yet'],
   ['Totals', 'Log a walk to see totals.'],

@@ -2,7 +2,6 @@ import { act, renderAsync, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Dimensions } from 'react-native';
 import { App } from '../../src/App';
-import type { AppServices } from '../../src/services/AppServices';
 import {
   createFakeServices,
   type FakeServiceOptions,
@@ -20,7 +19,7 @@ export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function launchApp(services: AppServices) {
+export async function launchApp(services: FakeServices) {
   Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
   await renderAsync(
     <Profiler id="app" onRender={onCommit}>
