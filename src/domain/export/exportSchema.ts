@@ -8,6 +8,7 @@ import {
   DURATION_RANGE_S,
   HEIGHT_CHANGE_RANGE_M,
   HEIGHT_RANGE_M,
+  isInRange,
   NOTE_RULE,
   ROUTE_NAME_RULE,
   WAYPOINT_LABEL_RULE,
@@ -21,6 +22,7 @@ import {
 /** In UTF-16 units. Longer text is rejected before it is normalised, which could exhaust the heap. */
 const MAX_RAW_TEXT_LENGTH = 10_000;
 
+const ID_PATTERN = /^[\w-]{1,64}$/;
 const TIMESTAMP_PATTERN =
   /^.{10}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?Z$/;
 
@@ -46,12 +48,12 @@ function createOptionalTextSchema(rule: TextRule): Schema<string | null> {
   );
 }
 
-function createMetresSchema({ min, max }: Range): Schema<number> {
-  const message = `be a number from ${min} to ${max} metres`;
+function createMetresSchema(range: Range): Schema<number> {
   return v.pipe(
-    v.number(message),
-    v.minValue(min, message),
-    v.maxValue(max, message),
+    v.custom<number>(
+      input => typeof input === 'number' && isInRange(input, range),
+      `be a number from ${range.min} to ${range.max} metres`,
+    ),
     v.transform(normalizeMetres),
   );
 }
@@ -67,7 +69,7 @@ function createStringSchema(
 }
 
 const idSchema = createStringSchema(
-  text => /^[\w-]{1,64}$/.test(text),
+  text => ID_PATTERN.test(text),
   'be 1 to 64 letters, digits, hyphens or underscores',
 );
 
@@ -99,11 +101,10 @@ const walkSchema = v.object({
   id: idSchema,
   routeId: idSchema,
   date: createStringSchema(isRealDate, 'be a real date, written as YYYY-MM-DD'),
-  durationS: v.pipe(
-    v.number(DURATION_MESSAGE),
-    v.integer(DURATION_MESSAGE),
-    v.minValue(DURATION_RANGE_S.min, DURATION_MESSAGE),
-    v.maxValue(DURATION_RANGE_S.max, DURATION_MESSAGE),
+  durationS: v.custom<number>(
+    input =>
+      Number.isInteger(input) && isInRange(input as number, DURATION_RANGE_S),
+    DURATION_MESSAGE,
   ),
   weather: v.picklist(WEATHER_KINDS, `be one of ${WEATHER_KINDS.join(', ')}`),
   weatherNote: createOptionalTextSchema(WEATHER_NOTE_RULE),
