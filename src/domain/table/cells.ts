@@ -1,4 +1,5 @@
 import {
+  findUnit,
   parseGrouped,
   parseUngrouped,
   splitLength,
@@ -29,16 +30,21 @@ const MAX_NUMBER_LENGTH = 48;
 /** An approximation sign before a number; a footnote or a conversion in brackets after it. */
 const DECORATION = /^(?:~|≈|ca?\.)\s*|\s*(?:[([].*|[*†]+)$/g;
 /** Most cells match, and need no normalising. */
-const PLAIN_NUMBER = /^[\d.,]*$/;
+const PLAIN_NUMBER = /^([\d.,]*)(?: (km|m|mi|ft))?$/;
 const UNIT_PREFIX = /^(km|mile)\s+(.*)$/i;
+
+function splitCell(text: string): NumberText {
+  const match = PLAIN_NUMBER.exec(text);
+  return match === null
+    ? splitLength(text.replace(DECORATION, '').replace(UNIT_PREFIX, '$2 $1'))
+    : { sign: '', digits: match[1], unit: findUnit(match[2] ?? '') };
+}
 
 export function parseNumberCell(text: string): NumberCell | undefined {
   if (text.length > MAX_NUMBER_LENGTH) {
     return undefined;
   }
-  const { sign, digits, unit }: NumberText = PLAIN_NUMBER.test(text)
-    ? { sign: '', digits: text }
-    : splitLength(text.replace(DECORATION, '').replace(UNIT_PREFIX, '$2 $1'));
+  const { sign, digits, unit } = splitCell(text);
   const ungrouped = parseUngrouped(digits);
   const grouped = parseGrouped(digits);
   return ungrouped || grouped ? { sign, unit, ungrouped, grouped } : undefined;
