@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { InteractiveProfile } from '../components/charts/InteractiveProfile';
 import { ProfilePlaceholder } from '../components/charts/ProfilePlaceholder';
@@ -18,6 +19,7 @@ import { TimeEstimateCard } from '../components/routes/TimeEstimateCard';
 import { HistoryStrip } from '../components/walks/HistoryStrip';
 import { RecentWalks } from '../components/walks/RecentWalks';
 import { WaypointSection } from '../components/waypoints/WaypointSection';
+import type { RouteRecord } from '../domain/routeRecord';
 import { findOutdatedWalks } from '../domain/walks/snapshots';
 import { useAppDispatch } from '../hooks/storeHooks';
 import { usePace } from '../hooks/usePace';
@@ -32,14 +34,15 @@ import {
 import { startAtFirstWaypoint } from '../store/waypointThunks';
 import { LAYOUT } from '../styles/layout';
 
-export function RouteDetailScreen({
-  navigation,
-  route: { params },
-}: ScreenProps<'RouteDetail'>): ReactElement {
-  const { routeId } = params;
+const RouteDetail = memo(function RouteDetailView({
+  record,
+}: {
+  record: RouteRecord;
+}): ReactElement {
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const record = useRouteRecord(routeId);
   const { route, waypoints, walks } = record;
+  const routeId = route.id;
   const waypointActions = useWaypointActions();
   const stats = getProfileStats(waypoints);
   const pace = usePace(walks);
@@ -153,4 +156,12 @@ export function RouteDetailScreen({
       </ScrollView>
     </Screen>
   );
+});
+
+export function RouteDetailScreen({
+  route: { params },
+}: ScreenProps<'RouteDetail'>): ReactElement {
+  // Deferred, so that rendering a saved waypoint here never delays typing in the editor above.
+  const record = useDeferredValue(useRouteRecord(params.routeId));
+  return <RouteDetail record={record} />;
 }

@@ -107,6 +107,34 @@ describe('cards', () => {
       expect(cardLabels).toEqual([expect.stringMatching(/^Ridge loop, /)]);
     },
   );
+
+  test('saving a walk does not render the card of an unwalked route whose estimate stays the same', async () => {
+    const { routes, waypoints, walks } = buildWalkedRidgeLoop();
+    await renderApp({
+      routes: [...routes, buildRoute({ id: 'other', name: 'Quarry path' })],
+      waypoints: [
+        ...waypoints,
+        ...waypoints.map(row => ({
+          ...row,
+          id: `other-${row.id}`,
+          routeId: 'other',
+        })),
+      ],
+      walks: Array.from({ length: 10 }, (_, index) => ({
+        ...walks[0],
+        id: `walk-${index}`,
+      })),
+    });
+    await openRoute();
+
+    const renderedElements = await findRenderedElements(() =>
+      logWalk({ hours: '5 h' }),
+    );
+
+    expect(
+      renderedElements.map(getLabel).filter(label => CARD_LABEL.test(label)),
+    ).toEqual([expect.stringMatching(/^Ridge loop, /)]);
+  });
 });
 
 describe('sorting', () => {
