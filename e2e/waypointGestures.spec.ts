@@ -64,7 +64,7 @@ test.describe('on Route detail', () => {
   test('a leftward swipe deletes the waypoint', async ({ page }) => {
     await dragBy(getWaypointRow(page, '4.00 km'), { x: -140 });
 
-    await expect(getAlert(page, 'Waypoint deleted')).toBeVisible();
+    await expect(getAlert(page, 'Waypoint at 4.00 km deleted')).toBeVisible();
     await expectWaypointDistances(page, [
       '0.00 km',
       '2.00 km',

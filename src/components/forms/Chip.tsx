@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { LAYOUT } from '../../styles/layout';
 import {
   BORDER_WIDTH,
@@ -29,6 +30,7 @@ export function Chip({
   onPress,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
+  const { isStacked } = useScreenLayout();
   const colorStyle = isSelected
     ? { backgroundColor: colors.ascentTint, borderColor: colors.ascent }
     : { borderColor: colors.divider };
@@ -42,7 +44,7 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.chip, LAYOUT.inline, colorStyle]}>
-        {icon && <Icon icon={icon} color={color} size={16} />}
+        {icon && !isStacked && <Icon icon={icon} color={color} size={16} />}
         <AppText
           variant={color === 'ascent' ? 'secondaryStrong' : 'secondary'}
           color={color}

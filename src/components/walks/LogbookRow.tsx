@@ -58,9 +58,9 @@ export const LogbookRow = memo(function LogbookRowView({
         {!isStacked && <IconBadge icon={WEATHER_ICONS[walk.weather]} />}
         <View style={LAYOUT.fill}>
           <View style={styles.titleLine}>
-            <AppText variant="bodyStrong" style={LAYOUT.fill}>
-              {routeName}
-            </AppText>
+            <View style={LAYOUT.fill}>
+              <AppText variant="bodyStrong">{routeName}</AppText>
+            </View>
             <AppText variant="bodyStrong">{duration.text}</AppText>
           </View>
           <View style={[LAYOUT.wrap, styles.figures]}>
