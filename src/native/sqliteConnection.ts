@@ -22,7 +22,7 @@ export interface NativeSqlConnection extends SqlConnection {
 }
 
 /**
- * The library rejects to close while a statement is pending, and holds that lock across
+ * The library fails to close while a statement is pending, and holds that lock across
  * reopens. `abortAllPendingTransactions` releases it, but only if a statement is queued.
  */
 function releaseStatementLock(handle: DatabaseHandle): void {

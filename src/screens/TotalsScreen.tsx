@@ -15,7 +15,7 @@ import { createFigure } from '../domain/format/formatter';
 import { useAppSelector } from '../hooks/storeHooks';
 import { useFormatter } from '../hooks/useFormatter';
 import { usePeriod } from '../hooks/usePeriod';
-import { selectRouteRecord, selectTotals } from '../store/selectors';
+import { selectReviewableRoutes, selectTotals } from '../store/selectors';
 import { LAYOUT } from '../styles/layout';
 import { SCREEN_MARGIN, SPACING } from '../styles/metrics';
 
@@ -28,11 +28,7 @@ export function TotalsScreen(): ReactElement {
   const { year, totals, ...hoursCardProps } = usePeriod(chosenYear);
   const years = useAppSelector(state => selectTotals(state)?.durationByYear);
   const reviewableRoutes = useAppSelector(
-    state =>
-      totals?.timeOnlyByRoute.filter(
-        ({ route }) =>
-          (selectRouteRecord(state, route.id)?.waypoints.length ?? 0) >= 2,
-      ) ?? [],
+    state => selectReviewableRoutes(state, year),
     shallowEqual,
   );
   const openRoute = (routeId: string): void =>

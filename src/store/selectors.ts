@@ -89,6 +89,23 @@ export function selectPeriodTotals(
     : selectYearTotals(state, year);
 }
 
+/** The routes that have a profile, and in the period, walks that count for time only. */
+export const selectReviewableRoutes = createSelector(
+  [selectRecords, selectPeriodTotals],
+  (records, totals) => {
+    const profiledIds = new Set(
+      records
+        .filter(({ waypoints }) => waypoints.length >= 2)
+        .map(({ route }) => route.id),
+    );
+    return (
+      totals?.timeOnlyByRoute.filter(({ route }) =>
+        profiledIds.has(route.id),
+      ) ?? []
+    );
+  },
+);
+
 export const selectLastYearComparison = createSelector(
   [selectWalkedRoutes, (state: RootState) => state.session.today],
   compareWithLastYear,

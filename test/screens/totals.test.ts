@@ -214,7 +214,7 @@ test('walks that count for time only lead to Review once their route has a profi
   });
   expect(
     screen.getByText(
-      '1 walk on Ridge loop counts for time only, but the route now has a profile.',
+      '1 walk on “Ridge loop” counts for time only, but the route now has a profile.',
     ),
   ).toBeOnTheScreen();
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ProfileStats } from '../../domain/routes/profile';
 import { takeSnapshot } from '../../domain/walks/snapshots';
 import {
@@ -41,7 +41,8 @@ export function TimeEstimateCard({
       <Surface>
         <RowContent icon={ClockIcon} title={TITLE} subtitle={subtitle}>
           {time && (
-            <View>
+            <View style={styles.time}>
+              {' '}
               <AppText variant="caption">About</AppText>
               <FigureText figure={time} />
             </View>
@@ -51,3 +52,5 @@ export function TimeEstimateCard({
     </ReadableGroup>
   );
 }
+
+const styles = StyleSheet.create({ time: { alignItems: 'flex-end' } });

@@ -19,7 +19,7 @@ export function TimeOnlyNotice({
     return null;
   }
   const [{ route, value: walkCount }, ...others] = entries;
-  const walks = `${formatCount(walkCount, 'walk')} on ${route.name} ${walkCount === 1 ? 'counts' : 'count'}`;
+  const walks = `${formatCount(walkCount, 'walk')} on “${route.name}” ${walkCount === 1 ? 'counts' : 'count'}`;
   const rest =
     others.length > 0
       ? ` The same goes for ${formatCount(others.length, 'other route')}.`

@@ -103,7 +103,7 @@ export function describeRestoreItem(
   switch (item.type) {
     case 'addRoute': {
       const { route, waypoints, walks } = item.fileRecord;
-      const counts = `${formatCount(waypoints.length, 'waypoint')} and ${formatCount(walks.length, 'walk')}`;
+      const counts = `${formatCount(waypoints.length, 'waypoint')} and ${walks.length === 0 ? 'no walks' : formatCount(walks.length, 'walk')}`;
       return { title: route.name, subtitle: `Add with ${counts}`, changes: [] };
     }
     case 'replaceRoute':
