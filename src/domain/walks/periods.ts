@@ -1,13 +1,17 @@
-import { bisector, groups, sum } from 'd3-array';
+import { groups, sum } from 'd3-array';
 import type { LocalDate, Walk } from '../entities';
 import { getMonth, getYear, padNumber, type Month } from '../format/dates';
 import { compareDescending, compareWalksNewestFirst } from '../routeRecord';
 import type { RouteWalks } from './totals';
 
-/** Walks are newest first. */
-const dateBisector = bisector((walk: Walk, date: LocalDate) =>
-  compareDescending(walk.date, date),
-);
+/** The count of `walks`, which are newest first, that are later than `date`. */
+function countWalksAfter(walks: readonly Walk[], date: string): number {
+  let count = 0;
+  while (count < walks.length && walks[count].date > date) {
+    count++;
+  }
+  return count;
+}
 
 /** Each route's walks from the start of `year` to `lastDay` (`MM-DD`), inclusive. */
 export function filterByYear(
@@ -15,11 +19,13 @@ export function filterByYear(
   year: string,
   lastDay = '12-31',
 ): RouteWalks[] {
+  const lastDate = `${year}-${lastDay}`;
+  // Every date of a year sorts after the bare year.
   return routes.map(({ route, walks }) => ({
     route,
     walks: walks.slice(
-      dateBisector.left(walks, `${year}-${lastDay}`),
-      dateBisector.right(walks, `${year}-01-01`),
+      countWalksAfter(walks, lastDate),
+      countWalksAfter(walks, year),
     ),
   }));
 }

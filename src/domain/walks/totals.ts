@@ -95,9 +95,13 @@ function exceeds(
     : walk[field] > other[field];
 }
 
-function rankRoutes(entries: RankedRoute[]): RankedRoute[] {
-  return entries
-    .filter(entry => entry.value > 0)
+function rankRoutes(
+  summaries: readonly RouteSummary[],
+  field: 'distanceM' | 'durationS' | 'timeOnlyCount',
+): RankedRoute[] {
+  return summaries
+    .filter(summary => summary[field] > 0)
+    .map(summary => ({ route: summary.route, value: summary[field] }))
     .sort(
       (first, second) =>
         second.value - first.value ||
@@ -119,65 +123,94 @@ function sumDurationByYear(
   })).sort((first, second) => compareDescending(first.year, second.year));
 }
 
-/** Reads each walk once, and only its snapshots. Returns `null` when there are no walks. */
+interface RouteSummary {
+  route: Route;
+  distanceM: number;
+  durationS: number;
+  timeOnlyCount: number;
+  biggestAscentWalk: Walk;
+  longestWalk: Walk;
+}
+
+/** Also adds each walk to `sumsByMonth`, so that it is read only once. `walks` is newest first, and not empty. */
+function summarizeRoute(
+  { route, walks }: RouteWalks,
+  sumsByMonth: Map<Month, ExactSums>,
+): RouteSummary {
+  let routeDistanceUm = 0;
+  let routeDurationS = 0;
+  let timeOnlyCount = 0;
+  let biggestAscentWalk = walks[0];
+  let longestWalk = walks[0];
+
+  for (let index = 0; index < walks.length; index++) {
+    const walk = walks[index];
+    const { durationS, routeAscentM } = walk;
+    const distanceUm = toMicrometres(walk.routeLengthM);
+    const month = getMonth(walk.date);
+    let sums = sumsByMonth.get(month);
+    if (sums === undefined) {
+      sums = createExactSums();
+      sumsByMonth.set(month, sums);
+    }
+    sums.walkCount += 1;
+    sums.durationS += durationS;
+    sums.distanceUm += distanceUm;
+    sums.ascentUm += toMicrometres(routeAscentM);
+    sums.descentUm += toMicrometres(walk.routeDescentM);
+    routeDistanceUm += distanceUm;
+    routeDurationS += durationS;
+    if (distanceUm === 0) {
+      timeOnlyCount += 1;
+    }
+    if (routeAscentM >= biggestAscentWalk.routeAscentM) {
+      biggestAscentWalk = walk;
+    }
+    if (durationS >= longestWalk.durationS) {
+      longestWalk = walk;
+    }
+  }
+  return {
+    route,
+    distanceM: toMetres(routeDistanceUm),
+    durationS: routeDurationS,
+    timeOnlyCount,
+    biggestAscentWalk,
+    longestWalk,
+  };
+}
+
+/** Reads only the walks' snapshots. Returns `null` when there are no walks. */
 export function computeTotals(records: readonly RouteWalks[]): Totals | null {
-  const walkedRecords = records.filter(record => record.walks.length > 0);
-  if (walkedRecords.length === 0) {
+  const sumsByMonth = new Map<Month, ExactSums>();
+  const summaries = records
+    .filter(record => record.walks.length > 0)
+    .map(record => summarizeRoute(record, sumsByMonth));
+  if (summaries.length === 0) {
     return null;
   }
-
-  const sumsByMonth = new Map<Month, ExactSums>();
-  const distances: RankedRoute[] = [];
-  const durations: RankedRoute[] = [];
-  const timeOnlyCounts: RankedRoute[] = [];
-  let longestWalk = walkedRecords[0].walks[0];
-  let biggestAscent = { walk: longestWalk, route: walkedRecords[0].route };
-
-  for (const { route, walks } of walkedRecords) {
-    let routeDistanceUm = 0;
-    let routeDurationS = 0;
-    let timeOnlyCount = 0;
-    for (const walk of walks) {
-      const { durationS, routeAscentM } = walk;
-      const distanceUm = toMicrometres(walk.routeLengthM);
-      const month = getMonth(walk.date);
-      let sums = sumsByMonth.get(month);
-      if (sums === undefined) {
-        sums = createExactSums();
-        sumsByMonth.set(month, sums);
-      }
-      sums.walkCount += 1;
-      sums.durationS += durationS;
-      sums.distanceUm += distanceUm;
-      sums.ascentUm += toMicrometres(routeAscentM);
-      sums.descentUm += toMicrometres(walk.routeDescentM);
-      routeDistanceUm += distanceUm;
-      routeDurationS += durationS;
-      if (distanceUm === 0) {
-        timeOnlyCount += 1;
-      }
-      if (exceeds(walk, biggestAscent.walk, 'routeAscentM')) {
-        biggestAscent = { walk, route };
-      }
-      if (exceeds(walk, longestWalk, 'durationS')) {
-        longestWalk = walk;
-      }
-    }
-    distances.push({ route, value: toMetres(routeDistanceUm) });
-    durations.push({ route, value: routeDurationS });
-    timeOnlyCounts.push({ route, value: timeOnlyCount });
-  }
+  const { route, biggestAscentWalk } = summaries.reduce((best, other) =>
+    exceeds(other.biggestAscentWalk, best.biggestAscentWalk, 'routeAscentM')
+      ? other
+      : best,
+  );
+  const { longestWalk } = summaries.reduce((best, other) =>
+    exceeds(other.longestWalk, best.longestWalk, 'durationS') ? other : best,
+  );
 
   return {
     ...toWalkSums(Array.from(sumsByMonth.values()).reduce(addExactSums)),
-    biggestAscent: biggestAscent.walk.routeAscentM > 0 ? biggestAscent : null,
+    biggestAscent:
+      biggestAscentWalk.routeAscentM > 0
+        ? { walk: biggestAscentWalk, route }
+        : null,
     longestWalk,
     sumsByMonth: new Map(
       Array.from(sumsByMonth, ([month, sums]) => [month, toWalkSums(sums)]),
     ),
     durationByYear: sumDurationByYear(sumsByMonth),
-    distanceByRoute: rankRoutes(distances),
-    durationByRoute: rankRoutes(durations),
-    timeOnlyByRoute: rankRoutes(timeOnlyCounts),
+    distanceByRoute: rankRoutes(summaries, 'distanceM'),
+    durationByRoute: rankRoutes(summaries, 'durationS'),
+    timeOnlyByRoute: rankRoutes(summaries, 'timeOnlyCount'),
   };
 }
