@@ -6,15 +6,18 @@ import { TextField } from '../components/forms/TextField';
 import { Sheet } from '../components/sheets/Sheet';
 import { useSubmission } from '../hooks/forms/useSubmission';
 import { useFormatter } from '../hooks/useFormatter';
+import { useScreenLayout } from '../hooks/useScreenLayout';
 import type { ScreenProps } from '../navigation/routeParams';
 import { getParsedTable } from '../store/memoizedFunctions';
 
-const EXAMPLE = 'Place, km, Height (m)\nCar park, 0, 110\nSummit, 6.2, 874';
+const SHORT_EXAMPLE = 'Place, km, Height (m)\nCar park, 0, 110';
+const EXAMPLE = `${SHORT_EXAMPLE}\nSummit, 6.2, 874`;
 
 export function PasteTableSheet({
   route: { params },
 }: ScreenProps<'PasteTable'>): ReactElement {
   const { separators } = useFormatter();
+  const { isShort } = useScreenLayout();
   const [text, setText] = useState(params.text ?? '');
   const [error, setError] = useState<string>();
   const submission = useSubmission(text.trim() !== '');
@@ -45,7 +48,7 @@ export function PasteTableSheet({
       </AppText>
       <TextField
         label="Table"
-        placeholder={EXAMPLE}
+        placeholder={isShort ? SHORT_EXAMPLE : EXAMPLE}
         multiline
         numberOfLines={7}
         autoFocus

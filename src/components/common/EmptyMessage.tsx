@@ -9,7 +9,7 @@ const MIN_RELATIVE_HEIGHT = 540;
 
 interface EmptyMessageProps {
   illustration?: ReactNode;
-  /** Keeps the message clear of an open keyboard. */
+  /** Keeps the message and its buttons clear of an open keyboard and a floating button. */
   isAtTop?: boolean;
   title: string;
   message: string;
@@ -27,7 +27,7 @@ export function EmptyMessage({
 }: EmptyMessageProps): ReactElement {
   const { windowHeight, fontScale } = useScreenLayout();
   // With little room the picture goes, and the buttons stay in sight while the text scrolls.
-  const isCramped = windowHeight / fontScale < MIN_RELATIVE_HEIGHT;
+  const isCramped = !isAtTop && windowHeight / fontScale < MIN_RELATIVE_HEIGHT;
   const actions = (
     <View style={[styles.actions, isCramped && styles.pinned]}>{children}</View>
   );
@@ -68,7 +68,11 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.lg,
     paddingBottom: 2 * SPACING.xxl,
   },
-  atTop: { justifyContent: 'flex-start', paddingTop: SPACING.xxl },
+  atTop: {
+    justifyContent: 'flex-start',
+    paddingTop: SPACING.xxl,
+    paddingBottom: 3 * SPACING.xxl,
+  },
   cramped: { paddingTop: 0, paddingBottom: 0 },
   pinned: { margin: SCREEN_MARGIN, marginTop: SPACING.sm },
   message: { maxWidth: 320 },

@@ -32,10 +32,16 @@ export function SectionEndRow({
   ...position
 }: SectionEndRowProps): ReactElement {
   const formatter = useFormatter();
-  const { fontScale } = useScreenLayout();
+  const { fontScale, isStacked } = useScreenLayout();
   const name = getWaypointName(waypoints, index, formatter);
   const distance = formatPointDistance(waypoints, index, formatter);
   const height = formatter.formatHeight(waypoints[index].heightM);
+  const labelText = (
+    <AppText variant="secondary" style={{ width: LABEL_WIDTH * fontScale }}>
+      {label}
+    </AppText>
+  );
+
   return (
     <GroupedRow {...position}>
       <PressTarget
@@ -44,10 +50,9 @@ export function SectionEndRow({
         onPress={onPress}
         style={[styles.row, LAYOUT.row]}
       >
-        <AppText variant="secondary" style={{ width: LABEL_WIDTH * fontScale }}>
-          {label}
-        </AppText>
+        {!isStacked && labelText}
         <View style={LAYOUT.fill}>
+          {isStacked && labelText}
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="secondary">{`${distance.text} · ${height.text}`}</AppText>
         </View>

@@ -57,8 +57,9 @@ export const LogbookRow = memo(function LogbookRowView({
       >
         {!isStacked && <IconBadge icon={WEATHER_ICONS[walk.weather]} />}
         <View style={LAYOUT.fill}>
-          <View style={styles.titleLine}>
-            <View style={LAYOUT.fill}>
+          <View style={!isStacked && styles.titleLine}>
+            {' '}
+            <View style={!isStacked && LAYOUT.fill}>
               <AppText variant="bodyStrong">{routeName}</AppText>
             </View>
             <AppText variant="bodyStrong">{duration.text}</AppText>
@@ -70,18 +71,18 @@ export const LogbookRow = memo(function LogbookRowView({
                 .join(' · ')}
             </AppText>
             {hasDistance && (
-              <HeightChange
-                direction="ascent"
-                heightChangeM={walk.routeAscentM}
-                variant="small"
-              />
-            )}
-            {hasDistance && (
-              <HeightChange
-                direction="descent"
-                heightChangeM={walk.routeDescentM}
-                variant="small"
-              />
+              <View style={[LAYOUT.wrap, styles.figures]}>
+                <HeightChange
+                  direction="ascent"
+                  heightChangeM={walk.routeAscentM}
+                  variant="small"
+                />
+                <HeightChange
+                  direction="descent"
+                  heightChangeM={walk.routeDescentM}
+                  variant="small"
+                />
+              </View>
             )}
           </View>
         </View>

@@ -82,7 +82,14 @@ export function WaypointInputs({
         />
       )}
       <View style={[LAYOUT.stack, !isStacked && styles.row]}>
-        <View style={!isStacked && styles.distanceColumn}>
+        <View
+          style={
+            !isStacked && [
+              styles.distanceColumn,
+              form.isFromPrevious && styles.wideLabel,
+            ]
+          }
+        >
           <TextField
             {...KEYPAD_PROPS}
             ref={distanceRef}
@@ -155,4 +162,6 @@ export function WaypointInputs({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   distanceColumn: { flex: 1.08 },
+  // Keeps "Distance from previous" on one line on the narrowest phone.
+  wideLabel: { minWidth: 154 },
 });
