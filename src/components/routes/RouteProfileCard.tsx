@@ -1,5 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { estimateTextWidth } from '../../domain/charts/axes';
 import { formatDate } from '../../domain/format/dates';
 import type { RouteRecord } from '../../domain/routeRecord';
 import type { ProfileStats } from '../../domain/routes/profile';
@@ -12,6 +13,7 @@ import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useToday } from '../../hooks/useToday';
 import { LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
+import { TEXT_STYLES } from '../../styles/typography';
 import { ProfilePlaceholder } from '../charts/ProfilePlaceholder';
 import { ProfileSilhouette } from '../charts/ProfileSilhouette';
 import { AppText } from '../common/AppText';
@@ -20,21 +22,25 @@ import { Surface } from '../common/Surface';
 import { HeightChange } from '../figures/HeightChange';
 
 const SILHOUETTE_HEIGHT = 72;
+/** Of the ascent's and the descent's arrow together. */
+const ARROWS_WIDTH = 36;
 
 function CardFigure({
   label,
+  isHalfWidth,
   children,
 }: {
   label: string;
+  isHalfWidth: boolean;
   children: ReactNode;
 }): ReactElement {
-  const { isNarrow, isStacked } = useScreenLayout();
+  const { isStacked } = useScreenLayout();
   return (
     <View
       style={
         isStacked
           ? [styles.fullWidth, LAYOUT.spread]
-          : isNarrow && styles.halfWidth
+          : isHalfWidth && styles.halfWidth
       }
     >
       <AppText variant="caption">{label}</AppText>
@@ -63,6 +69,23 @@ export const RouteProfileCard = memo(function RouteProfileCardView({
     walks.length === 0
       ? 'Not walked yet'
       : `Walked ${formatCount(walks.length, 'time')} · last ${formatDate(walks[0].date, today)}`;
+
+  const { isNarrow, fontScale } = useScreenLayout();
+  const figureText = [
+    formatLength(stats.lengthM),
+    ...[stats.ascentM, stats.descentM, stats.highM].map(heightM =>
+      formatHeight(heightM),
+    ),
+  ]
+    .map(figure => figure.text)
+    .join('');
+  // Two rows of two, where one row would leave the last figure alone on a second.
+  const isHalfWidth =
+    isNarrow ||
+    (estimateTextWidth(figureText, TEXT_STYLES.bodyStrong.fontSize) +
+      ARROWS_WIDTH) *
+      fontScale >
+      width - 2 * SPACING.lg;
 
   function renderHeightChange(
     direction: SlopeDirection,
@@ -107,18 +130,18 @@ export const RouteProfileCard = memo(function RouteProfileCardView({
           <ProfilePlaceholder isCompact />
         )}
         <View style={[styles.figures, LAYOUT.spread]}>
-          <CardFigure label="Length">
+          <CardFigure label="Length" isHalfWidth={isHalfWidth}>
             <AppText variant="bodyStrong">
               {formatLength(stats.lengthM).text}
             </AppText>
           </CardFigure>
-          <CardFigure label="Ascent">
+          <CardFigure label="Ascent" isHalfWidth={isHalfWidth}>
             {renderHeightChange('ascent', stats.ascentM)}
           </CardFigure>
-          <CardFigure label="Descent">
+          <CardFigure label="Descent" isHalfWidth={isHalfWidth}>
             {renderHeightChange('descent', stats.descentM)}
           </CardFigure>
-          <CardFigure label="High point">
+          <CardFigure label="High point" isHalfWidth={isHalfWidth}>
             <AppText variant="bodyStrong">
               {formatHeight(stats.highM).text}
             </AppText>
