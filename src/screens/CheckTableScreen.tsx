@@ -16,10 +16,8 @@ import { TableResultList } from '../components/table/TableResultList';
 import { DistanceOriginSwitch } from '../components/waypoints/DistanceOriginSwitch';
 import type { WaypointFields } from '../domain/entities';
 import { compareByDistance } from '../domain/routeRecord';
-import {
-  interpretTable,
-  type TableAnswers,
-} from '../domain/table/interpretTable';
+import { interpretTable } from '../domain/table/interpretTable';
+import { type TableAnswers } from '../domain/table/tableQuestions';
 import {
   proposeColumns,
   type ColumnChoices,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { TableQuestion } from '../../domain/table/interpretTable';
+import type { TableQuestion } from '../../domain/table/tableQuestions';
 import { useAnnouncement } from '../../hooks/announcements';
 import { LAYOUT } from '../../styles/layout';
 import { useTheme } from '../../styles/theme';

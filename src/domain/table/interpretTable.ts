@@ -1,15 +1,10 @@
-import { max, min } from 'd3-array';
 import type { Waypoint } from '../entities';
-import { subtractMetres } from '../format/exactNumbers';
 import type { Formatter } from '../format/formatter';
-import { formatShortestDecimal } from '../format/numberFormat';
 import type { LengthUnit } from '../format/units';
 import { DISTANCE_RANGE_M, HEIGHT_RANGE_M } from '../limits';
-import { formatShortLength } from '../routes/legs';
 import { parseNumberCell } from './cells';
 import {
   convertColumn,
-  findAmbiguousCell,
   inferGrouping,
   type NumberColumn,
 } from './columnValues';
@@ -18,29 +13,19 @@ import { findColumnUnit, type ColumnChoices } from './proposeColumns';
 import {
   accumulateLegs,
   endsWithTotal,
-  findNonRisingRow,
-  listUsableDistancesM,
   measureFromFirstRow,
   needsRebasing,
   type RowValues,
 } from './tableDistances';
+import {
+  createGroupingQuestion,
+  createLegQuestion,
+  createStartQuestion,
+  type TableAnswers,
+  type TableQuestion,
+} from './tableQuestions';
 import { createTableWaypoints, type TableWaypoints } from './tableWaypoints';
-import { classifyTitle, isLegToNext } from './titles';
-
-/** The user's answers. One is absent until it is given. */
-export interface TableAnswers {
-  isDistanceGrouped?: boolean;
-  isHeightGrouped?: boolean;
-  isFromPrevious?: boolean;
-  startsAtFirstRow?: boolean;
-}
-
-export interface TableQuestion {
-  key: keyof TableAnswers;
-  text: string;
-  noLabel: string;
-  yesLabel: string;
-}
+import { isLegToNext } from './titles';
 
 export interface TableInterpretation {
   /** Asked where a guess could give a wrong route. Only the last can be unanswered. */
@@ -67,60 +52,6 @@ function createColumn(
     unit,
     namedUnit: findColumnUnit(table, index),
     maxM,
-  };
-}
-
-function createGroupingQuestion(
-  key: keyof TableAnswers,
-  column: NumberColumn,
-  { separators }: Formatter,
-): TableQuestion {
-  const { integer, groupMark } = findAmbiguousCell(column)!.grouped!;
-  const value = Number(integer);
-  const { symbol } = column.unit;
-  return {
-    key,
-    text: `What does ${integer.slice(0, -3)}${groupMark}${integer.slice(-3)} mean in this table?`,
-    noLabel: `About ${formatShortestDecimal(Math.round(value / 100), 1, separators)} ${symbol}`,
-    yesLabel: `${value} ${symbol}`,
-  };
-}
-
-function createLegQuestion(
-  rows: readonly RowValues[],
-  title: string,
-): TableQuestion | undefined {
-  const row = findNonRisingRow(rows);
-  if (row === undefined && classifyTitle(title) !== 'leg') {
-    return undefined;
-  }
-  const cause = row
-    ? `The distance doesn't rise on line ${row.lineNumber}.`
-    : `The distance column is called “${title}”.`;
-  return {
-    key: 'isFromPrevious',
-    text: `${cause} Is each distance measured from the previous point?`,
-    noLabel: 'From start',
-    yesLabel: 'From previous',
-  };
-}
-
-function createStartQuestion(
-  rows: readonly RowValues[],
-  formatter: Formatter,
-): TableQuestion | undefined {
-  const distancesM = listUsableDistancesM(rows);
-  const firstM = min(distancesM) ?? 0;
-  if (firstM <= 0) {
-    return undefined;
-  }
-  const lastM = max(distancesM)!;
-  const { formatLength } = formatter;
-  return {
-    key: 'startsAtFirstRow',
-    text: `The first row is at ${formatShortLength(firstM, formatter).text}, not 0. How long is this route?`,
-    noLabel: `${formatLength(lastM).text} from 0`,
-    yesLabel: `${formatLength(subtractMetres(lastM, firstM)).text} from the first row`,
   };
 }
 
