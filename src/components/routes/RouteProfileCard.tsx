@@ -34,13 +34,15 @@ function CardFigure({
   isHalfWidth: boolean;
   children: ReactNode;
 }): ReactElement {
-  const { isStacked } = useScreenLayout();
+  const { isStacked, contentWidth } = useScreenLayout();
+  // In points: Yoga resolves a percentage minimum against a width that includes the padding.
+  const halfWidthStyle = { minWidth: contentWidth * 0.4 };
   return (
     <View
       style={
         isStacked
           ? [styles.fullWidth, LAYOUT.spread]
-          : isHalfWidth && styles.halfWidth
+          : isHalfWidth && halfWidthStyle
       }
     >
       <AppText variant="caption">{label}</AppText>
@@ -165,6 +167,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
     rowGap: SPACING.sm,
   },
-  halfWidth: { minWidth: '46%' },
+
   fullWidth: { width: '100%' },
 });
