@@ -103,6 +103,8 @@ test.describe('on Route detail', () => {
   test('a vertical swipe that starts on a row scrolls the screen', async ({
     page,
   }) => {
+    // The later rows render after the screen has appeared, and lengthen it.
+    await getWaypointRow(page, '8.00 km').waitFor();
     const row = getWaypointRow(page, '4.00 km');
     await getCenter(row);
     const headingTop = await getTop(getHeading(page, 'Waypoints'));
