@@ -59,7 +59,11 @@ async function scrollToRow(page: Page, distance: string): Promise<void> {
 }
 
 test.describe('on Route detail', () => {
-  test.beforeEach(({ page }) => openSampleRoute(page, 'Ridge loop'));
+  test.beforeEach(async ({ page }) => {
+    await openSampleRoute(page, 'Ridge loop');
+    // The later rows render after the screen has appeared, and lengthen it.
+    await getWaypointRow(page, '8.00 km').waitFor();
+  });
 
   test('a leftward swipe deletes the waypoint', async ({ page }) => {
     await dragBy(getWaypointRow(page, '4.00 km'), { x: -140 });
@@ -103,8 +107,6 @@ test.describe('on Route detail', () => {
   test('a vertical swipe that starts on a row scrolls the screen', async ({
     page,
   }) => {
-    // The later rows render after the screen has appeared, and lengthen it.
-    await getWaypointRow(page, '8.00 km').waitFor();
     const row = getWaypointRow(page, '4.00 km');
     await getCenter(row);
     const headingTop = await getTop(getHeading(page, 'Waypoints'));
