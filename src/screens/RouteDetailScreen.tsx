@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { InteractiveProfile } from '../components/charts/InteractiveProfile';
@@ -161,7 +161,9 @@ const RouteDetail = memo(function RouteDetailView({
 export function RouteDetailScreen({
   route: { params },
 }: ScreenProps<'RouteDetail'>): ReactElement {
-  // Deferred, so that rendering a saved waypoint here never delays typing in the editor above.
-  const record = useDeferredValue(useRouteRecord(params.routeId));
-  return <RouteDetail record={record} />;
+  const record = useRouteRecord(params.routeId);
+  const deferredRecord = useDeferredValue(record);
+  // Beneath an editor, rendering must not delay typing. In front, a swiped row must unmount before Undo can return it.
+  const isFocused = useIsFocused();
+  return <RouteDetail record={isFocused ? record : deferredRecord} />;
 }
