@@ -9,7 +9,7 @@ import {
 import { getButton, getHeading, openTab } from './support/navigation';
 import { expect, test } from './support/test';
 import { getCenter, type Point } from './support/touch';
-import { getDistanceField, getWaypointRow } from './support/waypoints';
+import { getDistanceField } from './support/waypoints';
 
 interface DoubleTapCase {
   name: string;
@@ -124,8 +124,6 @@ for (const gapMs of [50, 200, 350]) {
     for (const { name, prepare, expectResult } of CASES) {
       test(`on ${name}`, async ({ page }) => {
         await searchAndOpenRoute(page, 'Raven');
-        // The later rows render after the screen has appeared, and move what is below them.
-        await getWaypointRow(page, '12.60 km').waitFor();
 
         const control = await prepare(page);
         const { x, y } = await getCenter(control);

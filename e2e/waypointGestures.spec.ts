@@ -59,11 +59,7 @@ async function scrollToRow(page: Page, distance: string): Promise<void> {
 }
 
 test.describe('on Route detail', () => {
-  test.beforeEach(async ({ page }) => {
-    await openSampleRoute(page, 'Ridge loop');
-    // The later rows render after the screen has appeared, and lengthen it.
-    await getWaypointRow(page, '8.00 km').waitFor();
-  });
+  test.beforeEach(({ page }) => openSampleRoute(page, 'Ridge loop'));
 
   test('a leftward swipe deletes the waypoint', async ({ page }) => {
     await dragBy(getWaypointRow(page, '4.00 km'), { x: -140 });

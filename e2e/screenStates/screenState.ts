@@ -49,10 +49,13 @@ export async function dragFrom(
   });
 }
 
-/** Resolves when no inline style has changed for 300 ms and every finite CSS animation has ended. */
+/** Resolves when background rendering is done, no inline style has changed for 300 ms and every finite CSS animation has ended. */
 export async function waitForAnimations(page: Page) {
   await page.evaluate(async () => {
     await document.fonts.ready;
+    await new Promise(resolve =>
+      requestIdleCallback(resolve, { timeout: 5000 }),
+    );
     await new Promise<void>(resolve => {
       let timer = setTimeout(resolve, 300);
       new MutationObserver(() => {

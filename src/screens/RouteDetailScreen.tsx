@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { InteractiveProfile } from '../components/charts/InteractiveProfile';
 import { ProfilePlaceholder } from '../components/charts/ProfilePlaceholder';
 import { ActionRow } from '../components/common/ActionList';
+import { DeferredContent } from '../components/common/DeferredContent';
 import { IconButton } from '../components/common/IconButton';
 import { ClipboardPasteIcon, EllipsisIcon } from '../components/common/icons';
 import { Notice } from '../components/common/Notice';
@@ -135,24 +136,26 @@ const RouteDetail = memo(function RouteDetailView({
           />
         )}
 
-        <WaypointSection
-          waypoints={waypoints}
-          stats={stats}
-          actions={waypointActions}
-          onAdd={addWaypoint}
-          onShowAll={() => navigation.navigate('AllWaypoints', { routeId })}
-        />
-
-        {history !== null && (
-          <RecentWalks
-            walks={walks}
-            history={history}
-            onOpenWalk={walk =>
-              navigation.navigate('WalkEditor', { routeId, walkId: walk.id })
-            }
-            onSeeAll={openHistory}
+        <DeferredContent>
+          <WaypointSection
+            waypoints={waypoints}
+            stats={stats}
+            actions={waypointActions}
+            onAdd={addWaypoint}
+            onShowAll={() => navigation.navigate('AllWaypoints', { routeId })}
           />
-        )}
+
+          {history !== null && (
+            <RecentWalks
+              walks={walks}
+              history={history}
+              onOpenWalk={walk =>
+                navigation.navigate('WalkEditor', { routeId, walkId: walk.id })
+              }
+              onSeeAll={openHistory}
+            />
+          )}
+        </DeferredContent>
       </ScrollView>
     </Screen>
   );

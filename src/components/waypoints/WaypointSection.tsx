@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Waypoint } from '../../domain/entities';
 import type { ProfileStats } from '../../domain/routes/profile';
@@ -13,8 +13,6 @@ import { RaisedRowProvider, RowCell } from './RaisedRow';
 import { WaypointRow } from './WaypointRow';
 
 const MAX_ROW_COUNT = 30;
-/** The other rows start below the window, so they render after the screen has appeared. */
-const INITIAL_ROW_COUNT = 3;
 
 interface WaypointSectionProps {
   waypoints: readonly Waypoint[];
@@ -32,7 +30,6 @@ export function WaypointSection({
   onShowAll,
 }: WaypointSectionProps): ReactElement {
   const { formatCount } = useFormatter();
-  const rowCount = useDeferredValue(MAX_ROW_COUNT, INITIAL_ROW_COUNT);
   return (
     <View>
       <SectionHeader
@@ -47,7 +44,7 @@ export function WaypointSection({
         </Surface>
       )}
       <RaisedRowProvider>
-        {waypoints.slice(0, rowCount).map((waypoint, index) => (
+        {waypoints.slice(0, MAX_ROW_COUNT).map((waypoint, index) => (
           <RowCell key={waypoint.id} index={index}>
             <WaypointRow
               waypoints={waypoints}
