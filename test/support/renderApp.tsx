@@ -15,8 +15,20 @@ const SETTLE_DURATION_MS = 250;
 /** Called once for each React commit. */
 export const onCommit = jest.fn();
 
+/** React Native rejects a string outside `Text`, but the test renderer and the preview accept it. */
+function expectNoRawText() {
+  const rawTextParents = screen.UNSAFE_root.findAll(
+    ({ type, children }) =>
+      typeof type === 'string' &&
+      type !== 'Text' &&
+      children.some(child => typeof child === 'string'),
+  );
+  expect(rawTextParents.map(({ type }) => type)).toEqual([]);
+}
+
 export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  expectNoRawText();
 }
 
 export async function launchApp(services: FakeServices) {

@@ -42,7 +42,6 @@ export function TimeEstimateCard({
         <RowContent icon={ClockIcon} title={TITLE} subtitle={subtitle}>
           {time && (
             <View style={styles.time}>
-              {' '}
               <AppText variant="caption">About</AppText>
               <FigureText figure={time} />
             </View>

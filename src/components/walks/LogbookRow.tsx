@@ -58,7 +58,6 @@ export const LogbookRow = memo(function LogbookRowView({
         {!isStacked && <IconBadge icon={WEATHER_ICONS[walk.weather]} />}
         <View style={LAYOUT.fill}>
           <View style={!isStacked && styles.titleLine}>
-            {' '}
             <View style={!isStacked && LAYOUT.fill}>
               <AppText variant="bodyStrong">{routeName}</AppText>
             </View>
