@@ -157,12 +157,7 @@ export function CheckTableScreen({
           result={result}
         />
       </Screen>
-      {guard.isPromptOpen && (
-        <DiscardPrompt
-          onDiscard={guard.discardInput}
-          onKeepEditing={guard.closePrompt}
-        />
-      )}
+      <DiscardPrompt guard={guard} />
     </>
   );
 }

@@ -16,7 +16,7 @@ import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { PencilIcon } from '../common/icons';
-import { HeightChange } from '../figures/HeightChange';
+import { HeightChangePair } from '../figures/HeightChange';
 import { NO_SELECTION } from './ChartMarker';
 import { SteepnessKey } from './SteepnessKey';
 
@@ -44,14 +44,9 @@ function DescriptionLines({
       </View>
       <View style={[LAYOUT.wrap, styles.besideButton]}>
         <AppText variant="secondary">So far</AppText>
-        <HeightChange
-          direction="ascent"
-          heightChangeM={description.ascentM}
-          variant="pill"
-        />
-        <HeightChange
-          direction="descent"
-          heightChangeM={description.descentM}
+        <HeightChangePair
+          ascentM={description.ascentM}
+          descentM={description.descentM}
           variant="pill"
         />
       </View>

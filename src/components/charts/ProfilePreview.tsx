@@ -6,7 +6,7 @@ import { createFlexibleStyle, LAYOUT } from '../../styles/layout';
 import { RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { Surface } from '../common/Surface';
-import { HeightChange } from '../figures/HeightChange';
+import { HeightChangePair } from '../figures/HeightChange';
 
 const MIN_CAPTION_WIDTH = 84;
 
@@ -46,14 +46,9 @@ export function ProfilePreview({
           {caption}
         </View>
         <View style={LAYOUT.wrap}>
-          <HeightChange
-            direction="ascent"
-            heightChangeM={ascentM}
-            variant="pill"
-          />
-          <HeightChange
-            direction="descent"
-            heightChangeM={descentM}
+          <HeightChangePair
+            ascentM={ascentM}
+            descentM={descentM}
             variant="pill"
           />
         </View>

@@ -46,6 +46,33 @@ export function HeightChange({
   );
 }
 
+interface HeightChangePairProps extends Pick<HeightChangeProps, 'variant'> {
+  ascentM: number;
+  descentM: number;
+}
+
+/** An ascent and then a descent, as two items of the parent's layout. */
+export function HeightChangePair({
+  ascentM,
+  descentM,
+  variant,
+}: HeightChangePairProps): ReactElement {
+  return (
+    <>
+      <HeightChange
+        direction="ascent"
+        heightChangeM={ascentM}
+        variant={variant}
+      />
+      <HeightChange
+        direction="descent"
+        heightChangeM={descentM}
+        variant={variant}
+      />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   pill: {

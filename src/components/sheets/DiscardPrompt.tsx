@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useAnnouncement } from '../../hooks/announcements';
+import type { DiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { LAYOUT } from '../../styles/layout';
 import { RADII, SPACING } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
@@ -12,17 +13,18 @@ import { Surface } from '../common/Surface';
 
 const TITLE = 'Discard changes?';
 
-interface DiscardPromptProps {
-  onDiscard(): void;
-  onKeepEditing(): void;
-}
-
+/** Shown while `guard` holds back an attempt to leave. */
 export function DiscardPrompt({
-  onDiscard,
-  onKeepEditing,
-}: DiscardPromptProps): ReactElement {
+  guard: { isPromptOpen, discardInput, closePrompt },
+}: {
+  guard: DiscardGuard;
+}): ReactElement | null {
   const { colors } = useTheme();
-  useAnnouncement(TITLE);
+  useAnnouncement(isPromptOpen ? TITLE : undefined);
+  if (!isPromptOpen) {
+    return null;
+  }
+
   return (
     <Animated.View
       entering={FadeIn.duration(150)}
@@ -36,7 +38,7 @@ export function DiscardPrompt({
         role="alertdialog"
         aria-modal
         aria-label={TITLE}
-        onAccessibilityEscape={onKeepEditing}
+        onAccessibilityEscape={closePrompt}
         style={styles.dialog}
       >
         <AppText role="heading" variant="section" style={LAYOUT.centeredText}>
@@ -48,10 +50,10 @@ export function DiscardPrompt({
         >
           What you typed hasn't been saved.
         </AppText>
-        <Button label="Keep editing" onPress={onKeepEditing} />
+        <Button label="Keep editing" onPress={closePrompt} />
         {/* Narrow, so that it never lies where Close was. */}
         <View style={LAYOUT.centered}>
-          <LinkButton label="Discard" color="danger" onPress={onDiscard} />
+          <LinkButton label="Discard" color="danger" onPress={discardInput} />
         </View>
       </Surface>
     </Animated.View>

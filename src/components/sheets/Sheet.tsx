@@ -156,12 +156,7 @@ export function Sheet({
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
-      {guard?.isPromptOpen && (
-        <DiscardPrompt
-          onDiscard={guard.discardInput}
-          onKeepEditing={guard.closePrompt}
-        />
-      )}
+      {guard && <DiscardPrompt guard={guard} />}
     </View>
   );
 }

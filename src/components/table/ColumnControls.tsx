@@ -56,19 +56,22 @@ function listColumnOptions({
     });
 }
 
-interface UnitChoiceProps {
-  label: string;
+interface LengthColumnRowProps {
+  unitLabel: string;
   units: readonly LengthUnit[];
   unit: LengthUnit;
-  onChange(unit: LengthUnit): void;
+  onChangeUnit(unit: LengthUnit): void;
+  /** The picker of the column. */
+  children: ReactNode;
 }
 
-function UnitChoice({
-  label,
+function LengthColumnRow({
+  unitLabel,
   units,
   unit,
-  onChange,
-}: UnitChoiceProps): ReactElement {
+  onChangeUnit,
+  children,
+}: LengthColumnRowProps): ReactElement {
   const { isStacked, fontScale } = useScreenLayout();
   // A table can name a unit that is unusual for its column.
   const options = Array.from(new Set([...units, unit]), ({ symbol }) => ({
@@ -76,20 +79,23 @@ function UnitChoice({
     label: symbol,
   }));
   return (
-    <View
-      style={
-        !isStacked && [
-          styles.units,
-          { width: (options.length * 44 + SPACING.sm) * fontScale },
-        ]
-      }
-    >
-      <SegmentedControl
-        label={label}
-        options={options}
-        value={unit.symbol}
-        onChange={symbol => onChange(findUnit(symbol)!)}
-      />
+    <View style={[LAYOUT.stack, !isStacked && styles.row]}>
+      <View style={!isStacked && LAYOUT.fill}>{children}</View>
+      <View
+        style={
+          !isStacked && [
+            styles.units,
+            { width: (options.length * 44 + SPACING.sm) * fontScale },
+          ]
+        }
+      >
+        <SegmentedControl
+          label={unitLabel}
+          options={options}
+          value={unit.symbol}
+          onChange={symbol => onChangeUnit(findUnit(symbol)!)}
+        />
+      </View>
     </View>
   );
 }
@@ -107,7 +113,6 @@ export function ColumnControls({
   onChange,
   children,
 }: ColumnControlsProps): ReactElement {
-  const { isStacked } = useScreenLayout();
   const [openLabel, setOpenLabel] = useState<string | null>(null);
   const options = useMemo(() => listColumnOptions(table), [table]);
   const getWheelProps = (
@@ -117,63 +122,55 @@ export function ColumnControls({
     isWheelOpen: openLabel === label,
     onToggleWheel: () => setOpenLabel(openLabel === label ? null : label),
   });
-  const rowStyle = [LAYOUT.stack, !isStacked && styles.row];
-  const pickerStyle = !isStacked && LAYOUT.fill;
   const needsHeights =
     choices.heightColumn === null ||
     choices.heightColumn === choices.distanceColumn;
 
   return (
     <Surface isPadded style={LAYOUT.stack}>
-      <View style={rowStyle}>
-        <View style={pickerStyle}>
-          <PickerField
-            {...getWheelProps('Distance')}
-            options={options}
-            value={choices.distanceColumn}
-            onChange={distanceColumn =>
-              onChange({
-                distanceColumn,
-                distanceUnit:
-                  findColumnUnit(table, distanceColumn) ?? choices.distanceUnit,
-              })
-            }
-          />
-        </View>
-        <UnitChoice
-          label="Distance unit"
-          units={[KILOMETRE, METRE, MILE]}
-          unit={choices.distanceUnit}
-          onChange={distanceUnit => onChange({ distanceUnit })}
+      <LengthColumnRow
+        unitLabel="Distance unit"
+        units={[KILOMETRE, METRE, MILE]}
+        unit={choices.distanceUnit}
+        onChangeUnit={distanceUnit => onChange({ distanceUnit })}
+      >
+        <PickerField
+          {...getWheelProps('Distance')}
+          options={options}
+          value={choices.distanceColumn}
+          onChange={distanceColumn =>
+            onChange({
+              distanceColumn,
+              distanceUnit:
+                findColumnUnit(table, distanceColumn) ?? choices.distanceUnit,
+            })
+          }
         />
-      </View>
-      <View style={rowStyle}>
-        <View style={pickerStyle}>
-          <PickerField<number | null>
-            {...getWheelProps('Height')}
-            options={[{ value: null, label: 'Choose' }, ...options]}
-            value={choices.heightColumn}
-            error={
-              needsHeights
-                ? 'Choose the column of heights above sea level'
-                : undefined
-            }
-            onChange={heightColumn =>
-              onChange({
-                heightColumn,
-                heightUnit:
-                  findColumnUnit(table, heightColumn) ?? choices.heightUnit,
-              })
-            }
-          />
-        </View>
-        <UnitChoice
-          label="Height unit"
-          units={[METRE, FOOT]}
-          unit={choices.heightUnit}
-          onChange={heightUnit => onChange({ heightUnit })}
+      </LengthColumnRow>
+      <LengthColumnRow
+        unitLabel="Height unit"
+        units={[METRE, FOOT]}
+        unit={choices.heightUnit}
+        onChangeUnit={heightUnit => onChange({ heightUnit })}
+      >
+        <PickerField<number | null>
+          {...getWheelProps('Height')}
+          options={[{ value: null, label: 'Choose' }, ...options]}
+          value={choices.heightColumn}
+          error={
+            needsHeights
+              ? 'Choose the column of heights above sea level'
+              : undefined
+          }
+          onChange={heightColumn =>
+            onChange({
+              heightColumn,
+              heightUnit:
+                findColumnUnit(table, heightColumn) ?? choices.heightUnit,
+            })
+          }
         />
-      </View>
+      </LengthColumnRow>
       <PickerField<number | null>
         {...getWheelProps('Name')}
         options={[{ value: null, label: 'No names' }, ...options]}

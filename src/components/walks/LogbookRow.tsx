@@ -12,7 +12,7 @@ import { AppText } from '../common/AppText';
 import { GroupedRow, type GroupPosition } from '../common/GroupedRow';
 import { IconBadge } from '../common/IconBadge';
 import { PressTarget } from '../common/PressTarget';
-import { HeightChange } from '../figures/HeightChange';
+import { HeightChangePair } from '../figures/HeightChange';
 import { WEATHER_ICONS } from './weatherIcons';
 
 interface LogbookRowProps extends GroupPosition {
@@ -71,14 +71,9 @@ export const LogbookRow = memo(function LogbookRowView({
             </AppText>
             {hasDistance && (
               <View style={[LAYOUT.wrap, styles.figures]}>
-                <HeightChange
-                  direction="ascent"
-                  heightChangeM={walk.routeAscentM}
-                  variant="small"
-                />
-                <HeightChange
-                  direction="descent"
-                  heightChangeM={walk.routeDescentM}
+                <HeightChangePair
+                  ascentM={walk.routeAscentM}
+                  descentM={walk.routeDescentM}
                   variant="small"
                 />
               </View>

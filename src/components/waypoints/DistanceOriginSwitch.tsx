@@ -7,8 +7,7 @@ const OPTIONS = [
 ] as const;
 
 interface DistanceOriginSwitchProps {
-  /** `undefined` until a choice is made. */
-  isFromPrevious: boolean | undefined;
+  isFromPrevious: boolean;
   onChange(isFromPrevious: boolean): void;
 }
 
@@ -20,11 +19,7 @@ export function DistanceOriginSwitch({
     <SegmentedControl
       label="Distances are measured"
       options={OPTIONS}
-      value={
-        isFromPrevious === undefined
-          ? undefined
-          : OPTIONS[Number(isFromPrevious)].value
-      }
+      value={isFromPrevious ? 'previous' : 'start'}
       onChange={origin => onChange(origin === 'previous')}
     />
   );

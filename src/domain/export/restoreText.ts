@@ -51,7 +51,7 @@ function describeRouteChanges(
   formatter: Formatter,
 ): ValueChange[] {
   const { formatCount, formatLength, formatHeight } = formatter;
-  const compare = createComparer(stored, file);
+  const compareValue = createComparer(stored, file);
   const differingIndex = stored.waypoints.findIndex(
     (waypoint, index) => !isSameWaypoint(waypoint, file.waypoints[index]),
   );
@@ -66,11 +66,14 @@ function describeRouteChanges(
   );
 
   return [
-    ...compare('Name', ({ route }) => route.name),
-    ...compare('Notes', ({ route }) => route.notes),
+    ...compareValue('Name', ({ route }) => route.name),
+    ...compareValue('Notes', ({ route }) => route.notes),
     ...(stored.waypoints.length === file.waypoints.length && differingIndex >= 0
-      ? compare(`Waypoint ${differingIndex + 1}`, describeDifferingWaypoint)
-      : compare('Profile', ({ waypoints }) =>
+      ? compareValue(
+          `Waypoint ${differingIndex + 1}`,
+          describeDifferingWaypoint,
+        )
+      : compareValue('Profile', ({ waypoints }) =>
           formatCount(waypoints.length, 'waypoint'),
         )),
     ...describeSnapshotChanges(storedSnapshot, fileSnapshot, formatter),
@@ -82,14 +85,14 @@ function describeWalkChanges(
   file: Walk,
   { formatter, today, routesById }: RestoreTextContext,
 ): ValueChange[] {
-  const compare = createComparer(stored, file);
+  const compareValue = createComparer(stored, file);
   return [
-    ...compare('Route', walk => routesById.get(walk.routeId)!.name),
-    ...compare('Date', walk => formatDate(walk.date, today)),
-    ...compare('Time', walk => formatter.formatWalkTime(walk.durationS)),
-    ...compare('Weather', walk => WEATHER_LABELS[walk.weather]),
-    ...compare('Weather note', walk => walk.weatherNote),
-    ...compare('Note', walk => walk.note),
+    ...compareValue('Route', walk => routesById.get(walk.routeId)!.name),
+    ...compareValue('Date', walk => formatDate(walk.date, today)),
+    ...compareValue('Time', walk => formatter.formatWalkTime(walk.durationS)),
+    ...compareValue('Weather', walk => WEATHER_LABELS[walk.weather]),
+    ...compareValue('Weather note', walk => walk.weatherNote),
+    ...compareValue('Note', walk => walk.note),
     ...describeSnapshotChanges(stored, file, formatter),
   ];
 }

@@ -108,14 +108,15 @@ export function describeRoundingGaps(
   slopes: readonly Slope[],
   { heightUnit, formatHeight }: Formatter,
 ): string {
-  const round = (metres: number): number =>
+  const roundHeight = (metres: number): number =>
     toScaledInteger(metres, heightUnit, 0);
   return groups(slopes, slope => slope.direction)
     .flatMap(([direction, rows]) => {
       const totalM = toMetres(
         sum(rows, row => toMicrometres(row.heightChangeM)),
       );
-      const gap = sum(rows, row => round(row.heightChangeM)) - round(totalM);
+      const gap =
+        sum(rows, row => roundHeight(row.heightChangeM)) - roundHeight(totalM);
       const amount = formatHeight(
         convertToMetres(Math.abs(gap), heightUnit),
       ).text;

@@ -67,7 +67,7 @@ export function interpretTable(
   const { separators } = formatter;
   const questions: TableQuestion[] = [];
   /** Returns `fallback` if there is nothing to ask. */
-  function ask(
+  function askQuestion(
     question: TableQuestion | undefined,
     fallback?: boolean,
   ): boolean | undefined {
@@ -95,13 +95,15 @@ export function interpretTable(
   );
   const isDistanceGrouped =
     inferGrouping(distances, heights, separators) ??
-    ask(createGroupingQuestion('isDistanceGrouped', distances, formatter));
+    askQuestion(
+      createGroupingQuestion('isDistanceGrouped', distances, formatter),
+    );
   if (isDistanceGrouped === undefined) {
     return { questions };
   }
   const isHeightGrouped =
     inferGrouping(heights, distances, separators) ??
-    ask(createGroupingQuestion('isHeightGrouped', heights, formatter));
+    askQuestion(createGroupingQuestion('isHeightGrouped', heights, formatter));
   if (isHeightGrouped === undefined) {
     return { questions };
   }
@@ -126,7 +128,7 @@ export function interpretTable(
   }
 
   const title = table.titles[distanceColumn];
-  const isFromPrevious = ask(
+  const isFromPrevious = askQuestion(
     createLegQuestion(rows, title),
     answers.isFromPrevious ?? false,
   );
@@ -144,7 +146,7 @@ export function interpretTable(
 
   const isRebased =
     (!isFromPrevious && needsRebasing(rows)) ||
-    ask(
+    askQuestion(
       storedWaypoints.length === 0
         ? createStartQuestion(rows, formatter)
         : undefined,

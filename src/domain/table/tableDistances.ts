@@ -32,7 +32,7 @@ export function endsWithTotal(rows: readonly RowValues[]): boolean {
   );
 }
 
-function onlyFalls(distancesM: readonly number[]): boolean {
+function isDescending(distancesM: readonly number[]): boolean {
   return (
     distancesM[0] > distancesM.at(-1)! &&
     pairs(distancesM).every(([first, second]) => second <= first)
@@ -43,7 +43,7 @@ function onlyFalls(distancesM: readonly number[]): boolean {
 export function findNonRisingRow(
   rows: readonly RowValues[],
 ): TableRow | undefined {
-  if (onlyFalls(listDistancesM(rows))) {
+  if (isDescending(listDistancesM(rows))) {
     return undefined;
   }
   const steps = pairs(rows.filter(({ distance }) => distance !== undefined));
@@ -60,7 +60,7 @@ export function findNonRisingRow(
     (repeats.length * 3 >= steps.length ? repeats[0] : undefined))?.[1].row;
 }
 
-function withDistance(
+function replaceDistance(
   values: RowValues,
   metres: number,
   unit: LengthUnit,
@@ -90,7 +90,7 @@ export function accumulateLegs(
     }
     const previousM = totalM;
     totalM = addMetres(totalM, legM);
-    return withDistance(values, isToNext ? previousM : totalM, unit);
+    return replaceDistance(values, isToNext ? previousM : totalM, unit);
   });
 }
 
@@ -102,7 +102,7 @@ export function listUsableDistancesM(rows: readonly RowValues[]): number[] {
 /** Distances that count down, or that start beyond the limit, can only be meant from the first row. */
 export function needsRebasing(rows: readonly RowValues[]): boolean {
   const distancesM = listUsableDistancesM(rows);
-  return onlyFalls(distancesM) || distancesM[0] > DISTANCE_RANGE_M.max;
+  return isDescending(distancesM) || distancesM[0] > DISTANCE_RANGE_M.max;
 }
 
 export function measureFromFirstRow(
@@ -110,13 +110,13 @@ export function measureFromFirstRow(
   unit: LengthUnit,
 ): RowValues[] {
   const distancesM = listUsableDistancesM(rows);
-  const isFalling = onlyFalls(distancesM);
+  const isFalling = isDescending(distancesM);
   const originM = isFalling ? distancesM[0] : min(distancesM)!;
   return rows.map(values => {
     const metres = values.distance?.metres;
     return metres === undefined
       ? values
-      : withDistance(
+      : replaceDistance(
           values,
           isFalling
             ? subtractMetres(originM, metres)

@@ -85,7 +85,7 @@ function addExactSums(first: ExactSums, second: ExactSums): ExactSums {
 }
 
 /** Whether `walk` has the greater `field`. A tie goes to the earlier walk. */
-function exceeds(
+function hasGreaterField(
   walk: Walk,
   other: Walk,
   field: 'routeAscentM' | 'durationS',
@@ -190,12 +190,18 @@ export function computeTotals(records: readonly RouteWalks[]): Totals | null {
     return null;
   }
   const { route, biggestAscentWalk } = summaries.reduce((best, other) =>
-    exceeds(other.biggestAscentWalk, best.biggestAscentWalk, 'routeAscentM')
+    hasGreaterField(
+      other.biggestAscentWalk,
+      best.biggestAscentWalk,
+      'routeAscentM',
+    )
       ? other
       : best,
   );
   const { longestWalk } = summaries.reduce((best, other) =>
-    exceeds(other.longestWalk, best.longestWalk, 'durationS') ? other : best,
+    hasGreaterField(other.longestWalk, best.longestWalk, 'durationS')
+      ? other
+      : best,
   );
 
   return {
