@@ -91,16 +91,18 @@ const CASES: DoubleTapCase[] = [
     },
   },
   {
-    name: 'Save opens nothing beneath the sheet',
-    prepare: prepareButtons(/^22 Aug/, 'Save'),
+    name: 'Save does not reach "Log walk" beneath the sheet',
+    prepare: prepareButtons('Route menu', 'Rename', 'Save'),
     expectResult: expectHeading('Raven Crag horseshoe'),
   },
   {
     name: 'Undo opens no row',
     prepare: async page => {
       await pressButtons(page, /^22 Aug/, 'Delete walk');
-      await getButton(page, /^0 kilometres/).evaluate(element =>
-        element.scrollIntoView({ block: 'center' }),
+      await waitForAnimations(page);
+      // The first walk row then takes the toast's position when that closes.
+      await getHeading(page, 'Recent walks').evaluate(element =>
+        element.scrollIntoView({ block: 'end' }),
       );
       return getButton(page, 'Undo');
     },
