@@ -74,6 +74,11 @@ export function ChangeRow({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  // The box stays beside the title, because a row can be taller than the window.
+  row: {
+    alignItems: 'flex-start',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   change: { marginTop: 2 },
 });
