@@ -5,7 +5,6 @@ import { ProfilePreview } from '../components/charts/ProfilePreview';
 import { ProfileSilhouette } from '../components/charts/ProfileSilhouette';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
-import { LinkButton } from '../components/common/LinkButton';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { StackHeader } from '../components/common/StackHeader';
@@ -17,11 +16,11 @@ import { DistanceOriginSwitch } from '../components/waypoints/DistanceOriginSwit
 import type { WaypointFields } from '../domain/entities';
 import { compareByDistance } from '../domain/routeRecord';
 import { interpretTable } from '../domain/table/interpretTable';
-import { type TableAnswers } from '../domain/table/tableQuestions';
 import {
   proposeColumns,
   type ColumnChoices,
 } from '../domain/table/proposeColumns';
+import type { TableAnswers } from '../domain/table/tableQuestions';
 import { useSubmission } from '../hooks/forms/useSubmission';
 import { useAppDispatch } from '../hooks/storeHooks';
 import { useChartMetrics } from '../hooks/useChartLayout';
@@ -126,7 +125,6 @@ export function CheckTableScreen({
             }
           />
         )}
-        <LinkButton label="Edit table" onPress={editTable} />
       </ColumnControls>
     </View>
   );
@@ -155,6 +153,7 @@ export function CheckTableScreen({
           header={summary}
           preamble={table.preamble}
           result={result}
+          onEditTable={editTable}
         />
       </Screen>
       <DiscardPrompt guard={guard} />

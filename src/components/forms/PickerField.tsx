@@ -1,134 +1,59 @@
-import { Picker } from '@react-native-picker/picker';
-import { useMemo, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../styles/layout';
 import { CONTROL_HEIGHT, SPACING } from '../../styles/metrics';
-import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { ChevronDownIcon, type LucideIcon } from '../common/icons';
-import { PressTarget } from '../common/PressTarget';
+import { ChevronDownIcon } from '../common/icons';
 import { FieldFrame } from './FieldFrame';
 import { FieldLabel } from './FieldLabel';
-import { ScrollIntoViewOnLayout } from './ScrollIntoViewOnLayout';
+import {
+  getSelectedOption,
+  PickerTarget,
+  PickerWheel,
+  type PickerModel,
+} from './PickerParts';
 
-export interface PickerOption<Value> {
-  /** `null` marks the option that stands for no choice yet. */
-  value: Value;
-  label: string;
-  icon?: LucideIcon;
-}
-
-interface PickerFieldProps<Value> {
-  label: string;
-  options: readonly PickerOption<Value>[];
-  value: Value;
+interface PickerFieldProps<Value> extends PickerModel<Value> {
   error?: string;
   isInvalid?: boolean;
-  /** iOS only: Android's picker opens its own dialog. */
-  isWheelOpen: boolean;
-  onToggleWheel(): void;
-  onChange(value: Value): void;
 }
 
-export function PickerField<Value extends string | number | null>({
-  label,
-  options,
-  value,
+export function PickerField<Value>({
   error,
   isInvalid,
-  isWheelOpen,
-  onToggleWheel,
-  onChange,
+  ...picker
 }: PickerFieldProps<Value>): ReactElement {
-  const { colors } = useTheme();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const selected = options.find(option => option.value === value) ?? options[0];
-  // Labels serve as the picker's values, because it cannot hold `null`.
-  const items = useMemo(
-    () =>
-      options.map(option => (
-        <Picker.Item
-          key={option.label}
-          label={option.label}
-          value={option.label}
-        />
-      )),
-    [options],
-  );
-  const pickerProps = {
-    accessibilityLabel: label,
-    selectedValue: selected.label,
-    // Android reports index -1 when nothing is selected.
-    onValueChange: (_label: string, index: number) =>
-      onChange((options[index] ?? selected).value),
-  };
-
-  const display = (
-    <View aria-hidden style={styles.display}>
-      {selected.icon && <Icon icon={selected.icon} color="ascent" />}
-      <AppText
-        color={value === null ? 'onSurfaceMuted' : 'onSurface'}
-        style={LAYOUT.fill}
-      >
-        {selected.label}
-      </AppText>
-      <Icon icon={ChevronDownIcon} />
-    </View>
-  );
-
-  if (Platform.OS === 'ios') {
-    return (
-      <View>
-        <FieldFrame
-          label={<FieldLabel text={label} />}
-          isActive={isWheelOpen}
-          error={error}
-          isInvalid={isInvalid}
-        >
-          <PressTarget
-            label={`${label}, ${selected.label}`}
-            aria-expanded={isWheelOpen}
-            onPress={onToggleWheel}
-            style={styles.target}
-          >
-            {display}
-          </PressTarget>
-        </FieldFrame>
-        {isWheelOpen && (
-          <ScrollIntoViewOnLayout>
-            <Picker {...pickerProps} itemStyle={{ color: colors.onSurface }}>
-              {items}
-            </Picker>
-          </ScrollIntoViewOnLayout>
-        )}
-      </View>
-    );
-  }
+  const { value, label, icon } = getSelectedOption(picker);
 
   return (
-    <FieldFrame
-      label={<FieldLabel text={label} />}
-      isActive={isDialogOpen}
-      error={error}
-      isInvalid={isInvalid}
-    >
-      {display}
-      <Picker
-        {...pickerProps}
-        prompt={label}
-        onFocus={() => setIsDialogOpen(true)}
-        onBlur={() => setIsDialogOpen(false)}
-        style={[StyleSheet.absoluteFill, styles.overlay]}
+    <View>
+      <FieldFrame
+        label={<FieldLabel text={picker.label} />}
+        isActive={picker.isWheelOpen || isDialogOpen}
+        error={error}
+        isInvalid={isInvalid}
       >
-        {items}
-      </Picker>
-    </FieldFrame>
+        <PickerTarget picker={picker} onToggleDialog={setIsDialogOpen}>
+          <View aria-hidden style={styles.display}>
+            {icon && <Icon icon={icon} color="ascent" />}
+            <AppText
+              color={value === null ? 'onSurfaceMuted' : 'onSurface'}
+              style={LAYOUT.fill}
+            >
+              {label}
+            </AppText>
+            <Icon icon={ChevronDownIcon} />
+          </View>
+        </PickerTarget>
+      </FieldFrame>
+      <PickerWheel picker={picker} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { flex: 1, flexDirection: 'row' },
   display: {
     flex: 1,
     minHeight: CONTROL_HEIGHT,
@@ -137,6 +62,4 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
-  // The native field takes the taps above our own. TalkBack would skip it at opacity 0.
-  overlay: { width: '100%', height: '100%', opacity: 0.011 },
 });

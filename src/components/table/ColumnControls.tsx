@@ -1,26 +1,17 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findUnit } from '../../domain/format/numberText';
 import { shortenInMiddle } from '../../domain/format/text';
-import {
-  FOOT,
-  KILOMETRE,
-  METRE,
-  MILE,
-  type LengthUnit,
-} from '../../domain/format/units';
+import { FOOT, KILOMETRE, METRE, MILE } from '../../domain/format/units';
 import { SAMPLE_ROW_COUNT } from '../../domain/table/cells';
 import type { ParsedTable } from '../../domain/table/parseTable';
 import {
   findColumnUnit,
   type ColumnChoices,
 } from '../../domain/table/proposeColumns';
-import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { LAYOUT } from '../../styles/layout';
 import { SPACING } from '../../styles/metrics';
-import { Surface } from '../common/Surface';
-import { PickerField, type PickerOption } from '../forms/PickerField';
-import { SegmentedControl } from '../forms/SegmentedControl';
+import { GroupedRow } from '../common/GroupedRow';
+import type { PickerOption } from '../forms/PickerParts';
+import { ColumnRow } from './ColumnRow';
 
 const MAX_OPTION_LENGTH = 28;
 
@@ -56,55 +47,12 @@ function listColumnOptions({
     });
 }
 
-interface LengthColumnRowProps {
-  unitLabel: string;
-  units: readonly LengthUnit[];
-  unit: LengthUnit;
-  onChangeUnit(unit: LengthUnit): void;
-  /** The picker of the column. */
-  children: ReactNode;
-}
-
-function LengthColumnRow({
-  unitLabel,
-  units,
-  unit,
-  onChangeUnit,
-  children,
-}: LengthColumnRowProps): ReactElement {
-  const { isStacked, fontScale } = useScreenLayout();
-  // A table can name a unit that is unusual for its column.
-  const options = Array.from(new Set([...units, unit]), ({ symbol }) => ({
-    value: symbol,
-    label: symbol,
-  }));
-  return (
-    <View style={[LAYOUT.stack, !isStacked && styles.row]}>
-      <View style={!isStacked && LAYOUT.fill}>{children}</View>
-      <View
-        style={
-          !isStacked && [
-            styles.units,
-            { width: (options.length * 44 + SPACING.sm) * fontScale },
-          ]
-        }
-      >
-        <SegmentedControl
-          label={unitLabel}
-          options={options}
-          value={unit.symbol}
-          onChange={symbol => onChangeUnit(findUnit(symbol)!)}
-        />
-      </View>
-    </View>
-  );
-}
-
 interface ColumnControlsProps {
   table: ParsedTable;
   choices: ColumnChoices;
   onChange(changes: Partial<ColumnChoices>): void;
-  children?: ReactNode;
+  /** A further control, in the card's last row. */
+  children?: ReactElement | false;
 }
 
 export function ColumnControls({
@@ -127,63 +75,67 @@ export function ColumnControls({
     choices.heightColumn === choices.distanceColumn;
 
   return (
-    <Surface isPadded style={LAYOUT.stack}>
-      <LengthColumnRow
-        unitLabel="Distance unit"
-        units={[KILOMETRE, METRE, MILE]}
-        unit={choices.distanceUnit}
-        onChangeUnit={distanceUnit => onChange({ distanceUnit })}
-      >
-        <PickerField
-          {...getWheelProps('Distance')}
-          options={options}
-          value={choices.distanceColumn}
-          onChange={distanceColumn =>
-            onChange({
-              distanceColumn,
-              distanceUnit:
-                findColumnUnit(table, distanceColumn) ?? choices.distanceUnit,
-            })
-          }
-        />
-      </LengthColumnRow>
-      <LengthColumnRow
-        unitLabel="Height unit"
-        units={[METRE, FOOT]}
-        unit={choices.heightUnit}
-        onChangeUnit={heightUnit => onChange({ heightUnit })}
-      >
-        <PickerField<number | null>
-          {...getWheelProps('Height')}
-          options={[{ value: null, label: 'Choose' }, ...options]}
-          value={choices.heightColumn}
-          error={
-            needsHeights
-              ? 'Choose the column of heights above sea level'
-              : undefined
-          }
-          onChange={heightColumn =>
-            onChange({
-              heightColumn,
-              heightUnit:
-                findColumnUnit(table, heightColumn) ?? choices.heightUnit,
-            })
-          }
-        />
-      </LengthColumnRow>
-      <PickerField<number | null>
+    <View>
+      <ColumnRow
+        {...getWheelProps('Distance')}
+        isFirst
+        isLast={false}
+        options={options}
+        value={choices.distanceColumn}
+        onChange={distanceColumn =>
+          onChange({
+            distanceColumn,
+            distanceUnit:
+              findColumnUnit(table, distanceColumn) ?? choices.distanceUnit,
+          })
+        }
+        unitChoice={{
+          units: [KILOMETRE, METRE, MILE],
+          unit: choices.distanceUnit,
+          onChange: distanceUnit => onChange({ distanceUnit }),
+        }}
+      />
+      <ColumnRow<number | null>
+        {...getWheelProps('Height')}
+        isFirst={false}
+        isLast={false}
+        options={[{ value: null, label: 'Choose' }, ...options]}
+        value={choices.heightColumn}
+        error={
+          needsHeights
+            ? 'Choose the column of heights above sea level'
+            : undefined
+        }
+        onChange={heightColumn =>
+          onChange({
+            heightColumn,
+            heightUnit:
+              findColumnUnit(table, heightColumn) ?? choices.heightUnit,
+          })
+        }
+        unitChoice={{
+          units: [METRE, FOOT],
+          unit: choices.heightUnit,
+          onChange: heightUnit => onChange({ heightUnit }),
+        }}
+      />
+      <ColumnRow<number | null>
         {...getWheelProps('Name')}
+        isFirst={false}
+        isLast={!children}
         options={[{ value: null, label: 'No names' }, ...options]}
         value={choices.nameColumn}
         onChange={nameColumn => onChange({ nameColumn })}
       />
-      {children}
-    </Surface>
+      {children && (
+        <GroupedRow isFirst={false} isLast>
+          <View style={styles.footer}>{children}</View>
+        </GroupedRow>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
-  // Level with the picker's box, below its label.
-  units: { marginTop: 26 },
+  footer: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 });

@@ -11,6 +11,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { GroupedList } from '../common/GroupedList';
 import { GroupedRow } from '../common/GroupedRow';
 import { CircleAlertIcon } from '../common/icons';
+import { LinkButton } from '../common/LinkButton';
 import { RowContent } from '../common/RowContent';
 import { SectionHeader } from '../common/SectionHeader';
 import { PlainWaypointRow } from '../waypoints/PlainWaypointRow';
@@ -19,6 +20,7 @@ interface TableResultListProps {
   header: ReactElement;
   preamble: readonly TableRow[];
   result?: TableWaypoints;
+  onEditTable(): void;
 }
 
 /** A line's remark, or the index of a waypoint. */
@@ -29,6 +31,7 @@ export function TableResultList({
   header,
   preamble,
   result,
+  onEditTable,
 }: TableResultListProps): ReactElement {
   const formatter = useFormatter();
   const groups = useMemo(() => {
@@ -56,6 +59,8 @@ export function TableResultList({
     return allGroups.filter(({ items }) => items.length > 0);
   }, [result, preamble, formatter]);
 
+  const editLink = { label: 'Edit table', onPress: onEditTable };
+
   function renderItem(item: ResultItem): ReactElement {
     if (typeof item !== 'number') {
       return (
@@ -74,8 +79,18 @@ export function TableResultList({
   return (
     <GroupedList
       groups={groups}
-      header={header}
-      renderHeading={({ title }) => <SectionHeader title={title} />}
+      header={
+        <>
+          {header}
+          {groups.length === 0 && <LinkButton {...editLink} />}
+        </>
+      }
+      renderHeading={group => (
+        <SectionHeader
+          title={group.title}
+          link={group === groups[0] ? editLink : undefined}
+        />
+      )}
       renderItem={(item: ResultItem, position) => (
         <GroupedRow {...position}>{renderItem(item)}</GroupedRow>
       )}
