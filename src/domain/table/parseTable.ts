@@ -12,8 +12,8 @@ import {
   SAMPLE_ROW_COUNT,
   type TableRow,
 } from './cells';
-import { splitDelimited } from './splitDelimited';
-import { splitSpaced } from './splitSpaced';
+import { splitAtCommas, splitDelimited } from './splitDelimited';
+import { splitList, splitSpaced } from './splitSpaced';
 import { classifyTitle, splitTitles } from './titles';
 
 const MAX_TEXT_MEGABYTES = 2;
@@ -28,7 +28,8 @@ const SPLITTERS: ((text: string) => TableRow[])[] = [
   text => splitDelimited(text, '|'),
   text => splitDelimited(text, ';'),
   splitSpaced,
-  text => splitDelimited(text, ','),
+  splitList,
+  splitAtCommas,
 ];
 
 /** A preferred splitter wins with this share of the data rows that the best one finds. */

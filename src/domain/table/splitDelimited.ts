@@ -49,3 +49,20 @@ export function splitDelimited(text: string, delimiter: string): TableRow[] {
   }
   return delimiter === '|' ? removeMarkdown(rows) : rows;
 }
+
+const NUMBER_WITH_COMMA = String.raw`-?\d+(?:,\d+)+(?:\.\d+)?(?: ?[a-z]+)?`;
+/** A quoted cell, or in group 1 a number that a comma and a space set apart from its neighbours. */
+const CELL_WITH_COMMA = new RegExp(
+  `"[^"\\n]*"|((?<=, )${NUMBER_WITH_COMMA}(?=, | *$)|^${NUMBER_WITH_COMMA}(?=, ))`,
+  'gm',
+);
+
+/** As `splitDelimited`, but the "1,415" in "Top, 2.4, 1,415" stays one cell. */
+export function splitAtCommas(text: string): TableRow[] {
+  return splitDelimited(
+    text.replace(CELL_WITH_COMMA, (cell, number?: string) =>
+      number === undefined ? cell : `"${number}"`,
+    ),
+    ',',
+  );
+}

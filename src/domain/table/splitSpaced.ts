@@ -147,3 +147,19 @@ export function splitSpaced(text: string): TableRow[] {
       : { lineNumber: index + 1, cells };
   });
 }
+
+const BULLET = /^ *[•*] +/gm;
+const BRACKETED_LENGTH = /\((-?\d[\d.,\s]{0,9}(?:km|mi|m|ft))\.?\)/g;
+const NUMBERS_AFTER_COLON = /:( +-?\d.*)/g;
+
+/** As `splitSpaced`, for a guidebook's list: "• 1.4 mi Creek (5,900 ft)", or "Bridge: 1.2 km, 190 m". */
+export function splitList(text: string): TableRow[] {
+  return splitSpaced(
+    text
+      .replace(BULLET, '')
+      .replace(BRACKETED_LENGTH, '$1')
+      .replace(NUMBERS_AFTER_COLON, (_match, numbers: string) =>
+        numbers.replaceAll(', ', ' '),
+      ),
+  );
+}

@@ -71,6 +71,22 @@ test.each([
     'Car park 0 980\nCamp 2 2,4 1 415\nTop 4,75 2 031',
   ],
   [
+    'bullets and heights in brackets',
+    '• 0 km Car park (980 m)\n• 2.4 km Camp 2 (1,415 m)\n• 4.75 km Top (2,031 m)',
+  ],
+  [
+    'a colon after each name',
+    'Car park: 0 km, 980 m\nCamp 2: 2.4 km, 1,415 m\nTop: 4.75 km, 2,031 m',
+  ],
+  [
+    'a comma and a space between cells, and group commas',
+    'Car park, 0 km, 980 m\nCamp 2, 2.4 km, 1,415 m\nTop, 4.75 km, 2,031 m',
+  ],
+  [
+    'a comma and a space between cells, and decimal commas',
+    '0, 980, Car park\n2,4, 1415, Camp 2\n4,75, 2031, Top',
+  ],
+  [
     'a title with numbers',
     'Day 3, 14, 1200\nPlace,km,Height\nCar park,0,980\nCamp 2,2.4,1415\nTop,4.75,2031',
   ],
@@ -96,6 +112,14 @@ test('a stray quote does not swallow the later lines', () => {
   ]);
 });
 
+test('a quoted name keeps its commas', () => {
+  expect(listPoints('"Hut, 1,200 m, shut", 0, 100\nTop, 2, 300')?.[0]).toEqual([
+    0,
+    100,
+    'Hut, 1,200 m, shut',
+  ]);
+});
+
 test('a title can name the units', () => {
   expect(
     listPoints('Distances in miles, heights in feet\n\n0\t1000\n1\t2000'),
@@ -118,6 +142,11 @@ test.each([
   [
     'prose',
     'Leave at 9 and walk for 3 hours.\nThen go home.',
+    /doesn't look like a table/,
+  ],
+  [
+    'prose with lengths',
+    'We walked 12 km, and climbed a hill (900 m).\nThe next day: 8 km, with 400 m of descent.',
     /doesn't look like a table/,
   ],
   ['one very long line', '1 '.repeat(500_000), /doesn't look like a table/],
