@@ -2,6 +2,9 @@ import { FOOT, KILOMETRE, METRE, MILE, type LengthUnit } from './units';
 
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+/** The full-width signs, marks and digits of an East Asian keyboard, which are at a fixed offset from ASCII. */
+const FULL_WIDTH_CHARACTERS = /[\uff0b-\uff19]/g;
+const FULL_WIDTH_OFFSET = 0xfee0;
 export const ARABIC_DECIMAL_MARK = '\u066b';
 
 const SIGNED_NUMBER = /^([-+]?) ?(.*)$/;
@@ -50,6 +53,9 @@ export interface Numeral {
 function toAscii(text: string): string {
   return text
     .replace(DIRECTION_MARKS, '')
+    .replace(FULL_WIDTH_CHARACTERS, character =>
+      String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
+    )
     .replace(ARABIC_INDIC_DIGITS, digit => String(digit.charCodeAt(0) % 16))
     .replace(/[\u2212\u2013]/g, '-')
     .replace(/[\u066c\u2019\u2032]/g, "'")

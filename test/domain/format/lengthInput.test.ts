@@ -102,6 +102,7 @@ test.each([
   ['١٢٠', 120],
   ['۱۲۰', 120],
   ['١٢٫٥', 12.5],
+  ['－１２．５', -12.5],
   ['\u061c-١٢', -12],
 ])('the sign and digits of %j give %d', (text, value) => {
   expect(parseInUnit(text, 'm')).toEqual({ value });
