@@ -152,6 +152,28 @@ test.describe('on Route detail', () => {
     ]);
   });
 
+  test('a dragged row is drawn above the rows that it passes', async ({
+    page,
+  }) => {
+    const start = await getCenter(page.getByTestId('drag-handle').nth(1));
+    const end = { x: start.x, y: start.y + 120 };
+
+    const touch = await startTouch(page, start);
+    await touch.moveTo(end);
+
+    await expect
+      .poll(() =>
+        page.evaluate(
+          y =>
+            document.elementFromPoint(100, y)?.closest('[role="button"]')
+              ?.ariaLabel,
+          end.y,
+        ),
+      )
+      .toMatch(/^2 kilometres,/);
+    await touch.release();
+  });
+
   test('dropping a waypoint at its own index shows no warning', async ({
     page,
   }) => {

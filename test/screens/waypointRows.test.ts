@@ -2,6 +2,7 @@ import { State } from 'react-native-gesture-handler';
 import { buildWaypoints } from '../support/factories';
 import { advanceTime } from '../support/renderApp';
 import {
+  findRenderedElements,
   getAlerts,
   getFieldValue,
   getLabel,
@@ -35,6 +36,23 @@ test('each row has the rise or fall from the one before', async () => {
     '0 kilometres, height 120 metres',
     '2 kilometres, height 400 metres, up 280 metres, leg of 2 kilometres, 14%, high point',
     '4 kilometres, height 200 metres, down 200 metres, leg of 2 kilometres, 10%',
+  ]);
+});
+
+test('adding a waypoint does not render the rows beyond the next one again', async () => {
+  await renderRows();
+
+  const renderedElements = await findRenderedElements(() =>
+    addWaypoints(['1', '200']),
+  );
+
+  expect(
+    getWaypointRows()
+      .filter(row => renderedElements.includes(row))
+      .map(getLabel),
+  ).toEqual([
+    expect.stringMatching(/^1 kilometre,/),
+    expect.stringMatching(/^2 kilometres,/),
   ]);
 });
 

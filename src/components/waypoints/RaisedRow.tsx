@@ -1,6 +1,8 @@
 import {
   createContext,
+  useCallback,
   useContext,
+  useId,
   useState,
   type ReactElement,
   type ReactNode,
@@ -8,12 +10,13 @@ import {
 } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-const RaisedIndexContext = createContext<number | null>(null);
-
-/** Sets the index of the row that is drawn above its siblings. */
-export const RaiseRowContext = createContext<(index: number) => void>(
+const RaisedIdContext = createContext<string | null>(null);
+const SetRaisedIdContext = createContext<(cellId: string) => void>(
   () => undefined,
 );
+
+/** Draws the enclosing `RowCell` above its siblings. */
+export const RaiseRowContext = createContext<() => void>(() => undefined);
 
 /** Wraps a list in which a dragged row must pass over the others. */
 export function RaisedRowProvider({
@@ -21,32 +24,40 @@ export function RaisedRowProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const [raisedIndex, setRaisedIndex] = useState<number | null>(null);
+  const [raisedId, setRaisedId] = useState<string | null>(null);
   return (
-    <RaiseRowContext value={setRaisedIndex}>
-      <RaisedIndexContext value={raisedIndex}>{children}</RaisedIndexContext>
-    </RaiseRowContext>
+    <SetRaisedIdContext value={setRaisedId}>
+      <RaisedIdContext value={raisedId}>{children}</RaisedIdContext>
+    </SetRaisedIdContext>
   );
 }
 
 interface RowCellProps extends ViewProps {
   ref?: Ref<View>;
-  index: number;
 }
 
 /** The list's direct child for one row; also FlashList's cell, which `zIndex` must be set on. */
 export function RowCell({
-  index,
   style,
+  children,
   ...viewProps
 }: RowCellProps): ReactElement {
-  const isRaised = useContext(RaisedIndexContext) === index;
+  // Not the row's index, which an insertion changes for every later row.
+  const cellId = useId();
+  const isRaised = useContext(RaisedIdContext) === cellId;
+  const setRaisedId = useContext(SetRaisedIdContext);
+  const raiseRow = useCallback(
+    () => setRaisedId(cellId),
+    [setRaisedId, cellId],
+  );
   return (
     <View
       collapsable={false}
       style={[style, isRaised && styles.raised]}
       {...viewProps}
-    />
+    >
+      <RaiseRowContext value={raiseRow}>{children}</RaiseRowContext>
+    </View>
   );
 }
 

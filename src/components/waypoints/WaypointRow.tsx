@@ -35,7 +35,7 @@ export function WaypointRow({
         stats.hasProfile && index === stats.highIndex,
       )}
       waypoint={waypoints[index]}
-      index={rowIndex}
+
       actions={actions}
       {...getGroupPosition(rowIndex, rowCount)}
     />

@@ -1,4 +1,4 @@
-import { memo, useCallback, useContext, type ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -25,14 +25,12 @@ const ROW_ACTIONS = [
 
 interface WaypointRowViewProps extends GroupPosition, WaypointSummary {
   waypoint: Waypoint;
-  index: number;
   actions: WaypointActions;
 }
 
 /** Tap to edit, swipe left to delete, drag by the handle. */
 export const WaypointRowView = memo(function WaypointRowContent({
   waypoint,
-  index,
   actions,
   isFirst,
   isLast,
@@ -42,7 +40,7 @@ export const WaypointRowView = memo(function WaypointRowContent({
   const position = { isFirst, isLast };
 
   const raiseRow = useContext(RaiseRowContext);
-  const handleDragStart = useCallback(() => raiseRow(index), [raiseRow, index]);
+
   const { gesture: swipe, offsetX } = useSwipeToDelete(
     waypoint,
     actions.onDelete,
@@ -51,7 +49,7 @@ export const WaypointRowView = memo(function WaypointRowContent({
     waypoint,
     position,
     actions.onReorder,
-    handleDragStart,
+    raiseRow,
   );
   const swipeStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offsetX.get() }],

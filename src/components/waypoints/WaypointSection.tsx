@@ -45,7 +45,7 @@ export function WaypointSection({
       )}
       <RaisedRowProvider>
         {waypoints.slice(0, MAX_ROW_COUNT).map((waypoint, index) => (
-          <RowCell key={waypoint.id} index={index}>
+          <RowCell key={waypoint.id}>
             <WaypointRow
               waypoints={waypoints}
               index={index}
