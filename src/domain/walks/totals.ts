@@ -1,3 +1,4 @@
+import { greatest } from 'd3-array';
 import { getMonth, getYear, type Month } from '../format/dates';
 import type { Route, Walk } from '../entities';
 import { toMetres, toMicrometres } from '../format/exactNumbers';
@@ -84,15 +85,16 @@ function addExactSums(first: ExactSums, second: ExactSums): ExactSums {
   };
 }
 
-/** Whether `walk` has the greater `field`. A tie goes to the earlier walk. */
-function hasGreaterField(
-  walk: Walk,
-  other: Walk,
+/** The walk with the greatest `field`. A tie goes to the earlier walk. `walks` is not empty. */
+function findGreatestWalk(
+  walks: readonly Walk[],
   field: 'routeAscentM' | 'durationS',
-): boolean {
-  return walk[field] === other[field]
-    ? compareWalksNewestFirst(walk, other) > 0
-    : walk[field] > other[field];
+): Walk {
+  return greatest(
+    walks,
+    (first, second) =>
+      first[field] - second[field] || compareWalksNewestFirst(first, second),
+  )!;
 }
 
 function rankRoutes(
@@ -189,20 +191,13 @@ export function computeTotals(records: readonly RouteWalks[]): Totals | null {
   if (summaries.length === 0) {
     return null;
   }
-  const { route, biggestAscentWalk } = summaries.reduce((best, other) =>
-    hasGreaterField(
-      other.biggestAscentWalk,
-      best.biggestAscentWalk,
-      'routeAscentM',
-    )
-      ? other
-      : best,
+  const biggestAscentWalk = findGreatestWalk(
+    summaries.map(summary => summary.biggestAscentWalk),
+    'routeAscentM',
   );
-  const { longestWalk } = summaries.reduce((best, other) =>
-    hasGreaterField(other.longestWalk, best.longestWalk, 'durationS')
-      ? other
-      : best,
-  );
+  const { route } = summaries.find(
+    summary => summary.biggestAscentWalk === biggestAscentWalk,
+  )!;
 
   return {
     ...toWalkSums(Array.from(sumsByMonth.values()).reduce(addExactSums)),
@@ -210,7 +205,10 @@ export function computeTotals(records: readonly RouteWalks[]): Totals | null {
       biggestAscentWalk.routeAscentM > 0
         ? { walk: biggestAscentWalk, route }
         : null,
-    longestWalk,
+    longestWalk: findGreatestWalk(
+      summaries.map(summary => summary.longestWalk),
+      'durationS',
+    ),
     sumsByMonth: new Map(
       Array.from(sumsByMonth, ([month, sums]) => [month, toWalkSums(sums)]),
     ),
