@@ -73,14 +73,13 @@ export const RouteProfileCard = memo(function RouteProfileCardView({
       : `Walked ${formatCount(walks.length, 'time')} · last ${formatDate(walks[0].date, today)}`;
 
   const { isNarrow, fontScale } = useScreenLayout();
-  const figureText = [
-    formatLength(stats.lengthM),
-    ...[stats.ascentM, stats.descentM, stats.highM].map(heightM =>
-      formatHeight(heightM),
-    ),
-  ]
-    .map(figure => figure.text)
-    .join('');
+  const lengthText = formatLength(stats.lengthM).text;
+  const highText = formatHeight(stats.highM).text;
+  const figureText =
+    lengthText +
+    formatHeight(stats.ascentM).text +
+    formatHeight(stats.descentM).text +
+    highText;
   // Two rows of two, where one row would leave the last figure alone on a second.
   const isHalfWidth =
     isNarrow ||
@@ -133,9 +132,7 @@ export const RouteProfileCard = memo(function RouteProfileCardView({
         )}
         <View style={[styles.figures, LAYOUT.spread]}>
           <CardFigure label="Length" isHalfWidth={isHalfWidth}>
-            <AppText variant="bodyStrong">
-              {formatLength(stats.lengthM).text}
-            </AppText>
+            <AppText variant="bodyStrong">{lengthText}</AppText>
           </CardFigure>
           <CardFigure label="Ascent" isHalfWidth={isHalfWidth}>
             {renderHeightChange('ascent', stats.ascentM)}
@@ -144,9 +141,7 @@ export const RouteProfileCard = memo(function RouteProfileCardView({
             {renderHeightChange('descent', stats.descentM)}
           </CardFigure>
           <CardFigure label="High point" isHalfWidth={isHalfWidth}>
-            <AppText variant="bodyStrong">
-              {formatHeight(stats.highM).text}
-            </AppText>
+            <AppText variant="bodyStrong">{highText}</AppText>
           </CardFigure>
         </View>
       </Surface>
@@ -167,6 +162,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
     rowGap: SPACING.sm,
   },
-
   fullWidth: { width: '100%' },
 });
