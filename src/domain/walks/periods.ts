@@ -4,7 +4,10 @@ import { getMonth, getYear, padNumber, type Month } from '../format/dates';
 import { compareDescending, compareWalksNewestFirst } from '../routeRecord';
 import type { RouteWalks } from './totals';
 
-/** The count of `walks`, which are newest first, that are later than `date`. */
+/**
+ * The count of `walks`, which are newest first, that are later than `date`. For recent dates, which
+ * are the usual case, a linear scan is faster than a bisection.
+ */
 function countWalksAfter(walks: readonly Walk[], date: string): number {
   let count = 0;
   while (count < walks.length && walks[count].date > date) {
