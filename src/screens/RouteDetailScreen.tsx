@@ -166,7 +166,7 @@ export function RouteDetailScreen({
 }: ScreenProps<'RouteDetail'>): ReactElement {
   const record = useRouteRecord(params.routeId);
   const deferredRecord = useDeferredValue(record);
-  // Beneath an editor, rendering must not delay typing. In front, a swiped row must unmount before Undo can return it.
+  // While unfocused, rendering must not delay typing in an editor. While focused, a swiped row must unmount before Undo reinserts it.
   const isFocused = useIsFocused();
   return <RouteDetail record={isFocused ? record : deferredRecord} />;
 }

@@ -116,6 +116,6 @@ export function PickerWheel<Value>({
 
 const styles = StyleSheet.create({
   target: { flex: 1, flexDirection: 'row' },
-  // It takes the taps from beneath `children`. TalkBack would skip it at opacity 0.
+  // It receives the touches that `children` ignores. TalkBack would skip it at opacity 0.
   nativeField: { width: '100%', height: '100%', opacity: 0.011 },
 });

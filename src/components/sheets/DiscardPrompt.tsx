@@ -13,7 +13,7 @@ import { Surface } from '../common/Surface';
 
 const TITLE = 'Discard changes?';
 
-/** Shown while `guard` holds back an attempt to leave. */
+/** Shown while `guard` blocks a navigation action. */
 export function DiscardPrompt({
   guard: { isPromptOpen, discardInput, closePrompt },
 }: {

@@ -35,7 +35,6 @@ export function WaypointRow({
         stats.hasProfile && index === stats.highIndex,
       )}
       waypoint={waypoints[index]}
-
       actions={actions}
       {...getGroupPosition(rowIndex, rowCount)}
     />

@@ -51,7 +51,7 @@ export function splitDelimited(text: string, delimiter: string): TableRow[] {
 }
 
 const NUMBER_WITH_COMMA = String.raw`-?\d+(?:,\d+)+(?:\.\d+)?(?: ?[a-z]+)?`;
-/** A quoted cell, or in group 1 a number that a comma and a space set apart from its neighbours. */
+/** A quoted cell, or in group 1 a number that is delimited by ", ". */
 const CELL_WITH_COMMA = new RegExp(
   `"[^"\\n]*"|((?<=, )${NUMBER_WITH_COMMA}(?=, | *$)|^${NUMBER_WITH_COMMA}(?=, ))`,
   'gm',
